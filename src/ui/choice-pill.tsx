@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import type { LayoutChangeEvent } from 'react-native';
+
+import { Text } from './text';
+import { Touchable } from './touchable';
+
+interface ChoicePillProps {
+  label: string;
+  role: 'tab' | 'radio' | 'checkbox';
+  isSelected: boolean;
+  onPress(): void;
+  onLayout?(event: LayoutChangeEvent): void;
+}
+
+export function ChoicePill({
+  label,
+  role,
+  isSelected,
+  ...handlers
+}: ChoicePillProps): ReactElement {
+  const stateProps =
+    role === 'tab' ? { 'aria-selected': isSelected } : { 'aria-checked': isSelected };
+  const colorClass = isSelected ? 'border-primary bg-primary' : 'border-border bg-surface';
+  return (
+    <Touchable
+      accessibilityLabel={label}
+      role={role}
+      {...stateProps}
+      {...handlers}
+      className={`min-h-target min-w-target max-w-[220px] items-center justify-center rounded-full border px-3.5 ${colorClass}`}
+    >
+      <Text variant="bodyStrong" color={isSelected ? 'onPrimary' : 'textMuted'} numberOfLines={1}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
