@@ -1,0 +1,44 @@
+import { hasCountdownEndedBetween, isTimerActive } from '@/domain/active-timers';
+import { getStageTitle } from '@/domain/stage';
+import type { Stage } from '@/domain/types';
+import type { Services } from '@/services/types';
+
+/** A longer interval between two ticks means that the app was suspended or the clock was set. */
+const MAX_TICK_GAP_MS = 3000;
+
+export interface TimerAlerts {
+  handleTick(stages: readonly Stage[], nowMs: number): void;
+  /** Makes the next tick ignore every countdown that ended before it. */
+  suspend(): void;
+  releaseScreen(): void;
+}
+
+/** Keeps the screen awake while a timer is active, and signals each countdown that ends. */
+export function createTimerAlerts({ feedback, keepAwake }: Services): TimerAlerts {
+  let previousTickMs: number | null = null;
+  let isScreenHeld = false;
+
+  function setScreenHeld(isHeld: boolean): void {
+    if (isHeld !== isScreenHeld) keepAwake.setKeepAwake(isHeld);
+    isScreenHeld = isHeld;
+  }
+
+  return {
+    handleTick(stages, nowMs) {
+      setScreenHeld(stages.some((stage) => isTimerActive(stage, nowMs)));
+      const fromMs = previousTickMs;
+      previousTickMs = nowMs;
+      if (fromMs === null || nowMs - fromMs > MAX_TICK_GAP_MS) return;
+
+      for (const stage of stages) {
+        if (!hasCountdownEndedBetween(stage, fromMs, nowMs)) continue;
+        feedback.playAlertHaptic();
+        feedback.announceMessage(`${getStageTitle(stage)}: countdown finished`);
+      }
+    },
+    suspend() {
+      previousTickMs = null;
+    },
+    releaseScreen: () => setScreenHeld(false),
+  };
+}
