@@ -1,0 +1,4 @@
+export { ErrorScreen as ErrorBoundary } from '@/features/shell/error-screen';
+export { RootStack as default } from '@/features/shell/root-stack';
+
+export const unstable_settings = { anchor: 'index' };

@@ -1,0 +1,32 @@
+import { Stack } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { usePreferences } from '@/state/hooks';
+import { usePalette } from '@/ui/palette';
+
+const PROTECTED_ROUTES = [
+  'patient',
+  'calculator',
+  'report',
+  'load-patient',
+  'thresholds',
+  'threshold-set',
+  'time-sync',
+  'formulas',
+];
+
+/** Only Home is reachable until the disclaimer is accepted. */
+export function RootStack(): ReactElement {
+  const isDisclaimerAccepted = usePreferences(({ settings }) => settings.disclaimerAccepted);
+  const contentStyle = { backgroundColor: usePalette().background };
+  return (
+    <Stack screenOptions={{ headerShown: false, contentStyle }}>
+      <Stack.Screen name="index" />
+      <Stack.Protected guard={isDisclaimerAccepted}>
+        {PROTECTED_ROUTES.map((name) => (
+          <Stack.Screen key={name} name={name} />
+        ))}
+      </Stack.Protected>
+    </Stack>
+  );
+}

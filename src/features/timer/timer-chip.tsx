@@ -1,0 +1,96 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { getActiveTimerStages } from '@/domain/active-timers';
+import { getExerciseDisplay } from '@/domain/exercise-timer';
+import { getLegsUpSeconds } from '@/domain/legs-up-timer';
+import { findStage } from '@/domain/patient';
+import { formatWatts, STAGE_TYPE_LABELS } from '@/domain/stage';
+import { formatSeconds } from '@/domain/time';
+import type { Stage } from '@/domain/types';
+import { useShowCalculator } from '@/features/shell/navigation';
+import { getOpenPatient, useAppState, useSyncedTime } from '@/state/hooks';
+import { usePalette } from '@/ui/palette';
+import { Text } from '@/ui/text';
+import { Touchable } from '@/ui/touchable';
+
+const PHASE_STYLES = {
+  countdown: { content: 'statusFlagged', background: 'statusFlaggedBackground' },
+  total: { content: 'statusWithin', background: 'statusWithinBackground' },
+  legsUp: { content: 'primary', background: 'primaryBackground' },
+} as const;
+
+interface ChipContent {
+  text: string;
+  phase: keyof typeof PHASE_STYLES;
+}
+
+function getChipContent(stage: Stage, nowMs: number): ChipContent {
+  if (stage.type === 'legsUp') {
+    const timeText = formatSeconds(getLegsUpSeconds(stage.timer, nowMs));
+    return { text: `${STAGE_TYPE_LABELS.legsUp} · ${timeText}`, phase: 'legsUp' };
+  }
+  const { phase, seconds } = getExerciseDisplay(stage.timer, nowMs);
+  const name = stage.wattLoad === null ? STAGE_TYPE_LABELS.exercise : formatWatts(stage.wattLoad);
+  return phase === 'countdown'
+    ? { text: `${name} · ${formatSeconds(seconds)} left`, phase }
+    : { text: `${name} · ${formatSeconds(seconds)}`, phase: 'total' };
+}
+
+/** Returns the uids of the open patient's stages that have an active timer. */
+export function useActiveTimerUids(): string[] {
+  const appState = useAppState();
+  return useSyncedTime((nowMs) =>
+    getActiveTimerStages(getOpenPatient(appState)?.stages ?? [], nowMs).map(({ uid }) => uid),
+  );
+}
+
+/** Returns a function that brings the timer card of a stage into view, from any screen. */
+export function useShowTimer(): (stageUid: string) => void {
+  const { session } = useAppState();
+  const showCalculator = useShowCalculator();
+  return (stageUid) => {
+    session.selectStage(stageUid);
+    showCalculator();
+  };
+}
+
+export function TimerChip({ stageUid }: { stageUid: string }): ReactElement | null {
+  const appState = useAppState();
+  const palette = usePalette();
+  const showTimer = useShowTimer();
+  const chipContent = useSyncedTime((nowMs) => {
+    const patient = getOpenPatient(appState);
+    const stage = patient && findStage(patient, stageUid);
+    return stage ? getChipContent(stage, nowMs) : null;
+  });
+  if (chipContent === null) return null;
+
+  const { content, background } = PHASE_STYLES[chipContent.phase];
+  return (
+    <Touchable
+      accessibilityLabel={`Show timer: ${chipContent.text}`}
+      onPress={() => showTimer(stageUid)}
+      className="min-h-target justify-center"
+    >
+      <View className="rounded-chip px-2 py-1" style={{ backgroundColor: palette[background] }}>
+        <Text variant="figureSmall" color={content} numberOfLines={1} className="tracking-tighter">
+          {chipContent.text}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+/** One chip per active timer, or nothing. */
+export function TimerChipRow({ className = '' }: { className?: string }): ReactElement | null {
+  const stageUids = useActiveTimerUids();
+  if (stageUids.length === 0) return null;
+  return (
+    <View className={`flex-row flex-wrap gap-x-2 ${className}`}>
+      {stageUids.map((stageUid) => (
+        <TimerChip key={stageUid} stageUid={stageUid} />
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,17 @@
+import './ui/global.css';
+
+import { ExpoRoot } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { AppProviders } from './features/shell/app-providers';
+import type { Services } from './services/types';
+
+const routeContext = require.context('../app');
+
+export function Root({ services }: { services: Services }): ReactElement {
+  return (
+    <AppProviders services={services}>
+      <ExpoRoot context={routeContext} />
+    </AppProviders>
+  );
+}
