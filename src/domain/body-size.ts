@@ -33,18 +33,23 @@ export const BODY_RANGES: Record<BodyUnit, NumberRange> = {
   in: createRange('in', 100, 230),
 };
 
+/** Returns `value` in kg or in cm, unrounded. */
+export function convertToMetric(value: number, unit: BodyUnit): number {
+  return value * METRIC_FACTORS[unit];
+}
+
 /** Formats `value` in the other unit of its dimension: 180 and `lb` give "81.6 kg". */
 export function formatInOtherUnit(value: number, unit: BodyUnit): string {
   const otherUnit = OTHER_UNITS[unit];
-  const convertedValue = (value * METRIC_FACTORS[unit]) / METRIC_FACTORS[otherUnit];
+  const convertedValue = convertToMetric(value, unit) / METRIC_FACTORS[otherUnit];
   return `${formatNumber(roundDecimal(convertedValue, 1), 1)} ${otherUnit}`;
 }
 
 /** Returns both unrounded areas in m², or null if weight or height is missing. */
 export function calculateBsa(size: BodySize): BodySurfaceArea | null {
   if (size.weightValue === null || size.heightValue === null) return null;
-  const weightKg = size.weightValue * METRIC_FACTORS[size.weightUnit];
-  const heightCm = size.heightValue * METRIC_FACTORS[size.heightUnit];
+  const weightKg = convertToMetric(size.weightValue, size.weightUnit);
+  const heightCm = convertToMetric(size.heightValue, size.heightUnit);
   const { factor, weightExponent, heightExponent } = POWER_LAW_BSA;
   return {
     squareRoot: Math.sqrt((heightCm * weightKg) / SQUARE_ROOT_BSA_DIVISOR),
