@@ -19,7 +19,7 @@ function createColorVariables(palette: Record<string, string>): Record<string, s
 }
 
 const config: Config = {
-  content: { relative: true, files: ['./src/**/*.tsx', './dev/**/*.tsx', '!./**/*.test.tsx'] },
+  content: { relative: true, files: ['./src/**/*.tsx', '!./src/**/*.test.tsx'] },
   presets: [require('nativewind/preset')],
   theme: {
     colors: {

@@ -1,0 +1,11 @@
+import type { Config } from 'tailwindcss';
+
+import appConfig from '../tailwind.config';
+
+/** The app's configuration plus the class names of the gallery and the browser views. */
+const config: Config = {
+  ...appConfig,
+  content: { relative: true, files: ['../src/**/*.tsx', './**/*.tsx', '!../src/**/*.test.tsx'] },
+};
+
+export default config;
