@@ -8,30 +8,55 @@ export function splitClockOffset(offsetMs: number): { minutes: number; seconds: 
   return { minutes: Math.floor(totalSeconds / 60), seconds: totalSeconds % 60 };
 }
 
+export type OffsetSign = '+' | '−';
+
+/** An offset that rounds to zero seconds is positive. */
+export function getOffsetSign(offsetMs: number): OffsetSign {
+  return offsetMs <= -SECOND_MS / 2 ? '−' : '+';
+}
+
+function formatMagnitude(offsetMs: number): string {
+  const { minutes, seconds } = splitClockOffset(offsetMs);
+  return `${minutes} min ${padTwoDigits(seconds)} s`;
+}
+
 /** Formats as "Lab clock is 2 min 00 s ahead". */
 export function describeClockOffset(offsetMs: number): string {
   const { minutes, seconds } = splitClockOffset(offsetMs);
   if (minutes === 0 && seconds === 0) return 'Using this phone’s clock';
-  return `Lab clock is ${minutes} min ${padTwoDigits(seconds)} s ${offsetMs < 0 ? 'behind' : 'ahead'}`;
+  return `Lab clock is ${formatMagnitude(offsetMs)} ${offsetMs < 0 ? 'behind' : 'ahead'}`;
 }
 
 /** Formats as `+2:00` or `−0:30`. */
 export function formatClockOffset(offsetMs: number): string {
-  const totalSeconds = Math.round(Math.abs(offsetMs) / SECOND_MS);
-  const sign = offsetMs < 0 && totalSeconds > 0 ? '−' : '+';
-  return `${sign}${formatSeconds(totalSeconds)}`;
+  const { minutes, seconds } = splitClockOffset(offsetMs);
+  return `${getOffsetSign(offsetMs)}${formatSeconds(minutes * 60 + seconds)}`;
+}
+
+/** Formats as "+2 min 00 s" or "−0 min 30 s". */
+export function formatClockOffsetWithUnits(offsetMs: number): string {
+  return `${getOffsetSign(offsetMs)}${formatMagnitude(offsetMs)}`;
 }
 
 /**
- * Returns the offset that makes the synced clock read `referenceTimeOfDayMs` at `deviceEpochMs`,
- * on the nearest day, so the result is within ±12 h.
+ * Returns the offset, in whole seconds, that makes the synced clock read `referenceTimeOfDayMs` at
+ * `deviceEpochMs`, on the nearest day, so the result is within ±12 h.
  */
 export function calculateOffsetFromReference(
   referenceTimeOfDayMs: number,
   deviceEpochMs: number,
   timeZone: string,
 ): number {
-  const deviceTimeOfDayMs = (deviceEpochMs + getUtcOffsetMs(deviceEpochMs, timeZone)) % DAY_MS;
-  const differenceMs = referenceTimeOfDayMs - deviceTimeOfDayMs;
-  return differenceMs - Math.round(differenceMs / DAY_MS) * DAY_MS;
+  const deviceMs = Math.floor(deviceEpochMs / SECOND_MS) * SECOND_MS;
+  const calculateOffset = (utcOffsetMs: number): number => {
+    const differenceMs = referenceTimeOfDayMs - utcOffsetMs - deviceMs;
+    return differenceMs - Math.round(differenceMs / DAY_MS) * DAY_MS;
+  };
+  // A daylight saving change can lie between the two clocks, so each nearby UTC offset is tried.
+  const [nearestOffsetMs] = [-MAX_CLOCK_OFFSET_MS, MAX_CLOCK_OFFSET_MS]
+    .map((shiftMs) => getUtcOffsetMs(deviceMs + shiftMs, timeZone))
+    .filter((utcMs) => getUtcOffsetMs(deviceMs + calculateOffset(utcMs), timeZone) === utcMs)
+    .map(calculateOffset)
+    .sort((first, second) => Math.abs(first) - Math.abs(second));
+  return nearestOffsetMs ?? calculateOffset(getUtcOffsetMs(deviceMs, timeZone));
 }

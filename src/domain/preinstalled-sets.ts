@@ -1,5 +1,5 @@
 import { getRuleBounds } from './threshold-rules';
-import type { ThresholdSet } from './types';
+import type { ThresholdRule, ThresholdSet } from './types';
 
 export interface PreinstalledSet {
   thresholdSet: ThresholdSet;
@@ -64,19 +64,32 @@ export function findPreinstalledSet(setId: string): PreinstalledSet | undefined 
   return PREINSTALLED_SETS.find(({ thresholdSet }) => thresholdSet.id === setId);
 }
 
-/** Serializes the content of a set independently of key order and stage type order. */
-function serializeContent({ id, name, studyParams, rules }: ThresholdSet): string {
-  const ruleContents = rules.map((rule) => [
-    rule.parameter,
-    rule.kind,
-    getRuleBounds(rule),
-    [...rule.stageTypes].sort(),
-  ]);
-  return JSON.stringify([id, name, studyParams, ruleContents]);
+/** Serializes `rules` independently of key order, stage type order and unused bounds. */
+function serializeRules(rules: readonly ThresholdRule[]): string {
+  return JSON.stringify(
+    rules.map((rule) => [
+      rule.parameter,
+      rule.kind,
+      getRuleBounds(rule),
+      [...rule.stageTypes].sort(),
+    ]),
+  );
+}
+
+export function areRulesEqual(
+  first: readonly ThresholdRule[],
+  second: readonly ThresholdRule[],
+): boolean {
+  return serializeRules(first) === serializeRules(second);
 }
 
 export function areSetsEqual(first: ThresholdSet, second: ThresholdSet): boolean {
-  return serializeContent(first) === serializeContent(second);
+  return (
+    first.id === second.id &&
+    first.name === second.name &&
+    first.studyParams === second.studyParams &&
+    areRulesEqual(first.rules, second.rules)
+  );
 }
 
 /** Returns true for a preinstalled set that differs from its published definition. */

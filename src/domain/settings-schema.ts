@@ -29,7 +29,10 @@ export const thresholdSetSchema: z.ZodMiniType<ThresholdSet> = z.object({
   rules: z.array(ruleSchema),
 });
 
-export const thresholdSetsSchema = z.array(thresholdSetSchema).check(z.minLength(1));
+export const thresholdSetsSchema = z.array(thresholdSetSchema).check(
+  z.minLength(1),
+  z.refine((sets) => new Set(sets.map(({ id }) => id)).size === sets.length, 'has a duplicate id'),
+);
 
 export const settingsSchema: z.ZodMiniType<Settings> = z.object({
   clockOffsetMs: z.number().check(z.gte(-MAX_CLOCK_OFFSET_MS), z.lte(MAX_CLOCK_OFFSET_MS)),

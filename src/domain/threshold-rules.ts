@@ -1,6 +1,5 @@
-import { getDisplayDecimals, PARAMETERS } from './parameters';
+import { getDisplayDecimals } from './parameters';
 import { formatNumber } from './rounding';
-import { STAGE_TYPE_LABELS } from './stage';
 import type { RuleKind, StageType, ThresholdRule } from './types';
 
 export type Status = 'within' | 'flagged' | 'notEvaluated';
@@ -13,8 +12,10 @@ export interface Evaluation {
 
 export const STATUS_WORDS = { within: 'Within', flagged: 'Flagged' } as const;
 
+export type BoundName = 'min' | 'max';
+
 /** The bounds that each kind of rule reads. */
-export const RULE_KIND_BOUNDS: Record<RuleKind, readonly ('min' | 'max')[]> = {
+export const RULE_KIND_BOUNDS: Record<RuleKind, readonly BoundName[]> = {
   lower: ['min'],
   upper: ['max'],
   range: ['min', 'max'],
@@ -22,7 +23,7 @@ export const RULE_KIND_BOUNDS: Record<RuleKind, readonly ('min' | 'max')[]> = {
 };
 
 /** Returns the bounds of `rule`, with null for one that its kind does not read. */
-export function getRuleBounds(rule: ThresholdRule): Pick<ThresholdRule, 'min' | 'max'> {
+export function getRuleBounds(rule: ThresholdRule): Pick<ThresholdRule, BoundName> {
   const boundNames = RULE_KIND_BOUNDS[rule.kind];
   return {
     min: boundNames.includes('min') ? rule.min : null,
@@ -31,7 +32,7 @@ export function getRuleBounds(rule: ThresholdRule): Pick<ThresholdRule, 'min' | 
 }
 
 export interface RuleError {
-  field: 'min' | 'max' | 'stageTypes' | 'parameter';
+  field: BoundName | 'stageTypes' | 'parameter';
   message: string;
 }
 
@@ -80,12 +81,6 @@ export function formatRuleLimit(rule: ThresholdRule): string {
   const maxText = max === null ? null : formatRuleBound(rule, max);
   if (minText !== null && maxText !== null) return `${minText} to ${maxText}`;
   return minText === null ? `≤ ${maxText}` : `≥ ${minText}`;
-}
-
-/** Formats as "Rest RAP ≤ 14". */
-export function formatRuleSummary(rule: ThresholdRule): string {
-  const stagesText = rule.stageTypes.map((type) => STAGE_TYPE_LABELS[type]).join(', ');
-  return `${stagesText} ${PARAMETERS[rule.parameter].shortLabel} ${formatRuleLimit(rule)}`.trim();
 }
 
 /** Evaluates a displayed `value` against the `rules` that apply to it. One failure flags it. */

@@ -1,6 +1,10 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { DEFAULT_THRESHOLD_SET, DEFAULT_THRESHOLD_SETS } from '@/domain/preinstalled-sets';
+import {
+  DEFAULT_THRESHOLD_SET,
+  DEFAULT_THRESHOLD_SETS,
+  findPreinstalledSet,
+} from '@/domain/preinstalled-sets';
 import {
   DEFAULT_SETTINGS,
   openFileNameSchema,
@@ -35,7 +39,7 @@ export interface Preferences {
   updateSettings(changes: Partial<Settings>): void;
   /** Replaces the set that has the same id, or appends `thresholdSet`. */
   saveThresholdSet(thresholdSet: ThresholdSet): void;
-  /** If the deleted set was active, the default set becomes active. */
+  /** Ignores a preinstalled set. If the deleted set was active, the default set becomes active. */
   deleteThresholdSet(setId: string): void;
   setOpenFileName(fileName: string | null): void;
   dismissReadFailure(): void;
@@ -78,11 +82,15 @@ export function createPreferences(services: Services): Preferences {
     if (store.getState()[name] === state[name]) changedNames.delete(name);
   }
 
-  const writeQueue = createWriteQueue(
-    async () => {
-      for (const name of changedNames) await writeValue(name);
-    },
-    (saveStatus) => store.setState({ saveStatus }),
+  /** A key that cannot be written does not hold back the other keys. */
+  async function writeChangedValues(): Promise<void> {
+    const results = await Promise.allSettled([...changedNames].map(writeValue));
+    const failure = results.find((result) => result.status === 'rejected');
+    if (failure) throw failure.reason;
+  }
+
+  const writeQueue = createWriteQueue(writeChangedValues, (saveStatus) =>
+    store.setState({ saveStatus }),
   );
 
   function setValue<Name extends StoredName>(name: Name, value: StoredPreferences[Name]): void {
@@ -117,6 +125,7 @@ export function createPreferences(services: Services): Preferences {
       setValue('thresholdSets', nextSets);
     },
     deleteThresholdSet(setId) {
+      if (findPreinstalledSet(setId)) return;
       const { thresholdSets, settings } = store.getState();
       if (settings.activeThresholdSetId === setId) {
         updateSettings({ activeThresholdSetId: DEFAULT_THRESHOLD_SET.id });

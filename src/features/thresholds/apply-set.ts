@@ -10,6 +10,12 @@ export function isSetApplied(patient: Patient, thresholdSet: ThresholdSet): bool
   return patient.thresholdSet !== null && areSetsEqual(patient.thresholdSet, thresholdSet);
 }
 
+/** Names `caseSet` so that it can be told from `otherSet`, which can have the same name. */
+export function describeCaseSet(caseSet: ThresholdSet, otherSet: ThresholdSet): string {
+  const name = getSetDisplayName(caseSet);
+  return name === getSetDisplayName(otherSet) ? `another version of ${name}` : name;
+}
+
 export function applySetToOpenCase(appState: AppState, thresholdSet: ThresholdSet): void {
   appState.session.editPatient((patient) => applyThresholdSet(patient, thresholdSet));
   // The edit of an older case is still pending here, and the user can cancel it.
@@ -17,25 +23,25 @@ export function applySetToOpenCase(appState: AppState, thresholdSet: ThresholdSe
   if (patient && isSetApplied(patient, thresholdSet)) showToast(`Applied to ${patient.id}`);
 }
 
-/** Asks whether to apply `thresholdSet` to the open case, unless the case has an equal copy. */
+/**
+ * Asks whether to apply `thresholdSet` to the open case, unless the case has an equal copy.
+ * Resolves to true if the user accepts.
+ */
 export async function offerSetToOpenCase(
   appState: AppState,
   sheets: Sheets,
   thresholdSet: ThresholdSet,
-): Promise<void> {
+): Promise<boolean> {
   const patient = getOpenPatient(appState);
-  if (!patient?.thresholdSet || isSetApplied(patient, thresholdSet)) return;
-  const currentName =
-    patient.thresholdSet.id === thresholdSet.id
-      ? 'an earlier version of this set'
-      : getSetDisplayName(patient.thresholdSet);
+  if (!patient?.thresholdSet || isSetApplied(patient, thresholdSet)) return false;
   const isAccepted = await sheets.showChoices({
     title: `Apply to ${patient.id}?`,
-    message: `This case is judged by ${currentName}. Applying ${getSetDisplayName(thresholdSet)} changes its flags and its report, not its values.`,
+    message: `This case is judged by ${describeCaseSet(patient.thresholdSet, thresholdSet)}. Applying ${getSetDisplayName(thresholdSet)} changes its flags and its report, not its values.`,
     choices: [
       { value: true, label: 'Apply' },
       { value: false, label: 'Keep its current limits' },
     ],
   });
   if (isAccepted) applySetToOpenCase(appState, thresholdSet);
+  return isAccepted === true;
 }
