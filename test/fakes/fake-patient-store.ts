@@ -4,7 +4,12 @@ export function createFakePatientStore() {
   const store = {
     files,
     isFailingWrites: false,
-    listFileNames: async () => [...files.keys()],
+    isFailingListing: false,
+    isFailingDeletes: false,
+    async listFileNames() {
+      if (store.isFailingListing) throw new Error('Failed to list the patient directory');
+      return [...files.keys()];
+    },
     async getFileInfo(fileName) {
       const file = files.get(fileName);
       if (file === undefined) return null;
@@ -19,6 +24,7 @@ export function createFakePatientStore() {
       files.set(fileName, { text, modifiedAtMs: Date.now() });
     },
     async deleteFile(fileName) {
+      if (store.isFailingDeletes) throw new Error(`Failed to delete ${fileName}`);
       files.delete(fileName);
     },
     getFileUri: (fileName) => `file:///documents/patients/${fileName}`,
