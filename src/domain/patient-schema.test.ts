@@ -1,0 +1,73 @@
+import { buildPatient, buildStage } from '@test/support/builders';
+
+import { parsePatientRecord } from './patient-record';
+import { IDLE_TIMER } from './timer';
+
+const EARLIER = '2027-01-11T08:00:00.000Z';
+const LATER = '2027-01-11T09:00:00.000Z';
+
+const buildStages = (stageCount) => Array.from({ length: stageCount }, () => buildStage('rest'));
+
+function getErrorMessage(overrides) {
+  return parsePatientRecord(JSON.stringify(buildPatient(overrides))).errorMessage;
+}
+
+it.each([
+  [{ id: undefined }, 'The patient ID is missing.'],
+  [{ id: 142 }, 'The patient ID has the wrong type of value.'],
+  [{ id: '  ' }, 'The patient ID must have 1–64 characters.'],
+  [{ id: 'x'.repeat(65) }, 'The patient ID must have 1–64 characters.'],
+  [{ sex: 'f' }, 'The sex has an invalid value.'],
+  [{ dob: '1954-02-30' }, 'The date of birth is not a real date.'],
+  [{ dob: '1899-12-31' }, 'The date of birth is before 1900.'],
+  [{ weightValue: 301 }, 'The weight must be 20–300 kg (up to 2 decimals).'],
+  [{ heightUnit: 'in' }, 'The height must be 40–90 in (up to 2 decimals).'],
+  [{ weightUnit: 'st' }, 'The weight unit has an invalid value.'],
+  [{ onTableAt: '2027-01-11T08:12:00' }, 'The on-table time is not a valid date and time.'],
+  [{ timeZone: 'Mars/Olympus' }, 'The time zone is not a known time zone.'],
+  [{ thresholdSet: { id: 'x' } }, 'The threshold set in the file is not valid.'],
+  [{ schemaVersion: 0 }, 'The field “schemaVersion” has an invalid value.'],
+  [{ stages: [] }, 'The stage list is empty.'],
+  [{ stages: [null] }, 'Stage 1 has the wrong type of value.'],
+])('refuses a record with %j', (overrides, expectedMessage) => {
+  expect(getErrorMessage(overrides)).toBe(expectedMessage);
+});
+
+it.each([
+  [{ pcwp: 151 }, 'PCWP in stage 2 must be 0–150 mmHg (whole numbers).'],
+  [{ pcwp: 14.5 }, 'PCWP in stage 2 must be 0–150 mmHg (whole numbers).'],
+  [{ pcwp: '14' }, 'PCWP in stage 2 has the wrong type of value.'],
+  [
+    { stamps: { rap: 'noon', pas: null, pcwp: null } },
+    'The field “stamps.rap” in stage 2 is not a valid date and time.',
+  ],
+  [
+    { timer: { ...IDLE_TIMER, state: 'running' } },
+    'The timer in stage 2 lacks the times that its state needs.',
+  ],
+  [
+    { timer: { ...IDLE_TIMER, state: 'stopped', startedAt: LATER, stoppedAt: EARLIER } },
+    'The timer in stage 2 stops before it starts.',
+  ],
+  [
+    { timer: { ...IDLE_TIMER, state: 'paused', startedAt: EARLIER, pausedRemainingMs: 1 } },
+    'The timer in stage 2 can be paused only in a Legs Up stage.',
+  ],
+])('refuses a stage with %j', (overrides, expectedMessage) => {
+  const stages = [buildStage('rest'), buildStage('exercise', {}, overrides)];
+  expect(getErrorMessage({ stages })).toBe(expectedMessage);
+});
+
+it('refuses two stages with one uid', () => {
+  const stage = buildStage('rest');
+  expect(getErrorMessage({ stages: [stage, stage] })).toBe(
+    'The stage list has two stages with the same uid.',
+  );
+});
+
+it('accepts 30 stages and refuses 31', () => {
+  expect(getErrorMessage({ stages: buildStages(30) })).toBeUndefined();
+  expect(getErrorMessage({ stages: buildStages(31) })).toBe(
+    'The stage list has more than 30 stages.',
+  );
+});
