@@ -3,6 +3,7 @@ import { parsePatientRecord } from '@/domain/patient-record';
 import type { AppStatus, Services } from '@/services/types';
 
 import { readPatientFile } from './patient-files';
+import { createPatientList, type PatientList } from './patient-list';
 import { createPreferences, type Preferences } from './preferences';
 import { createSession, type Session } from './session';
 import { createTicker, type Ticker } from './ticker';
@@ -13,6 +14,7 @@ export interface AppState {
   services: Services;
   preferences: Preferences;
   session: Session;
+  patientList: PatientList;
   ticker: Ticker;
   /** Returns device time plus the clock offset. */
   getSyncedMs(): number;
@@ -23,7 +25,9 @@ export function createAppState(services: Services): AppState {
   const getSyncedMs = (): number =>
     services.clock.getEpochMs() + preferences.store.getState().settings.clockOffsetMs;
   const session = createSession(services, preferences, getSyncedMs);
-  return { services, preferences, session, ticker: createTicker(getSyncedMs), getSyncedMs };
+  const patientList = createPatientList(services.patientStore);
+  const ticker = createTicker(getSyncedMs);
+  return { services, preferences, session, patientList, ticker, getSyncedMs };
 }
 
 /** Loads the settings, repairs interrupted writes and reopens a recent patient. Never rejects. */

@@ -27,7 +27,10 @@ export interface SessionState {
 /** The open patient and its autosave. */
 export interface Session {
   store: StoreApi<SessionState>;
-  /** Opens a record read from `fileName`. Changes that still cannot be written are dropped. */
+  /**
+   * Opens a record read from `fileName`. Changes that still cannot be written are dropped. If that
+   * file is already open, the patient in memory stays, because it can be newer.
+   */
   openPatient(patient: Patient, fileName: string): Promise<void>;
   /** Like `openPatient`, for a record that is not yet in `fileName`. Resolves to true if written. */
   openUnsavedPatient(patient: Patient, fileName: string): Promise<boolean>;
@@ -56,18 +59,24 @@ export function createSession(
     selectionCount: 0,
     pendingEdits: [],
   }));
-  /** The open patient's files under earlier IDs, deleted only after the new file is written. */
-  const obsoleteFileNames = new Set<string>();
+  /**
+   * The files that the open patient was read from or written to. A file that was only to be
+   * replaced is not among them, because it still holds another case.
+   */
+  let ownFileNames = new Set<string>();
 
   async function writeOpenPatient(): Promise<void> {
     const { patient, fileName } = store.getState();
     if (patient === null || fileName === null) return;
-    const fileNamesToDelete = [...obsoleteFileNames];
+    const patientFileNames = ownFileNames;
     await patientStore.writeFile(fileName, serializePatientRecord(patient));
+    patientFileNames.add(fileName);
+    // Another patient was opened during the write.
+    if (patientFileNames !== ownFileNames) return;
     preferences.setOpenFileName(fileName);
-    for (const obsoleteName of fileNamesToDelete) {
-      if (obsoleteName !== fileName) await patientStore.deleteFile(obsoleteName);
-      obsoleteFileNames.delete(obsoleteName);
+    for (const obsoleteName of [...patientFileNames].filter((name) => name !== fileName)) {
+      await patientStore.deleteFile(obsoleteName);
+      patientFileNames.delete(obsoleteName);
     }
   }
 
@@ -75,10 +84,16 @@ export function createSession(
     store.setState({ saveStatus }),
   );
 
-  async function replacePatient(patient: Patient | null, fileName: string | null): Promise<void> {
+  /** `storedFileName` is the file that already holds `patient`, if any. */
+  async function replacePatient(
+    patient: Patient | null,
+    fileName: string | null,
+    storedFileName: string | null = null,
+  ): Promise<void> {
     await writeQueue.flush();
     writeQueue.discard();
-    obsoleteFileNames.clear();
+    ownFileNames = new Set(storedFileName === null ? [] : [storedFileName]);
+    preferences.setOpenFileName(storedFileName);
     const stages = patient?.stages ?? [];
     const selectedStage = getActiveTimerStages(stages, getSyncedMs())[0] ?? stages[0];
     store.setState(({ selectionCount }) => ({
@@ -116,8 +131,8 @@ export function createSession(
     editPatient,
     flush: writeQueue.flush,
     async openPatient(patient, fileName) {
-      await replacePatient(ensureThresholdSet(patient), fileName);
-      preferences.setOpenFileName(fileName);
+      if (fileName === store.getState().fileName) return;
+      await replacePatient(ensureThresholdSet(patient), fileName, fileName);
       if (patient.thresholdSet === null) writeQueue.requestWrite();
     },
     async openUnsavedPatient(patient, fileName) {
@@ -131,14 +146,13 @@ export function createSession(
     resolvePendingEdits(isConfirmed) {
       const { patient, pendingEdits } = store.getState();
       store.setState({ pendingEdits: [] });
-      if (!isConfirmed || patient === null) return;
+      if (!isConfirmed || patient === null || pendingEdits.length === 0) return;
       commitPatient(patient);
       pendingEdits.forEach((applyEdit) => applyEdit());
     },
     async saveBasicData(basicData, fileName) {
-      const { patient, fileName: previousFileName } = store.getState();
-      if (patient === null || previousFileName === null) return false;
-      if (previousFileName !== fileName) obsoleteFileNames.add(previousFileName);
+      const { patient } = store.getState();
+      if (patient === null) return false;
       store.setState({ fileName });
       commitPatient({ ...patient, ...basicData });
       return writeQueue.flush();
@@ -147,10 +161,9 @@ export function createSession(
       store.setState({ selectedStageUid, selectionCount: store.getState().selectionCount + 1 });
     },
     async deleteFile(fileName) {
-      if (fileName === store.getState().fileName) {
-        await replacePatient(null, null);
-        preferences.setOpenFileName(null);
-      }
+      if (fileName === store.getState().fileName) await replacePatient(null, null);
+      // A write that is still in progress would create the file again.
+      await writeQueue.flush();
       await patientStore.deleteFile(fileName);
     },
   };

@@ -6,7 +6,7 @@ export interface WriteQueue {
   requestWrite(delayMs?: number): void;
   /** Writes any change now. Resolves to true if nothing is left unsaved. */
   flush(): Promise<boolean>;
-  /** Forgets the unsaved change. */
+  /** Forgets the unsaved change, also if the write in progress fails. */
   discard(): void;
 }
 
@@ -19,6 +19,7 @@ export function createWriteQueue(
   onStatusChange: (status: SaveStatus) => void,
 ): WriteQueue {
   let isDirty = false;
+  let discardCount = 0;
   let status: SaveStatus = 'saved';
   let timeoutId: ReturnType<typeof setTimeout> | undefined;
   let lastFlush = Promise.resolve(true);
@@ -37,9 +38,11 @@ export function createWriteQueue(
   async function writeUntilClean(): Promise<boolean> {
     while (isDirty) {
       isDirty = false;
+      const initialDiscardCount = discardCount;
       try {
         await writeCurrentState();
       } catch {
+        if (discardCount !== initialDiscardCount) continue;
         isDirty = true;
         setStatus('failed');
         return false;
@@ -65,6 +68,7 @@ export function createWriteQueue(
   function discard(): void {
     cancelTimeout();
     isDirty = false;
+    discardCount += 1;
     setStatus('saved');
   }
 
