@@ -11,6 +11,7 @@ const TONES = {
   primary: { background: 'primary', content: 'onPrimary' },
   hero: { background: 'heroControl', content: 'onHero' },
   warning: { background: 'warningBackground', content: 'warning' },
+  within: { background: 'statusWithinBackground', content: 'statusWithin' },
   flagged: { background: 'statusFlaggedBackground', content: 'statusFlagged' },
 } satisfies Record<string, { background: ColorName; content: ColorName }>;
 

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import type { LayoutChangeEvent } from 'react-native';
 
 import { Text } from './text';
 import { Touchable } from './touchable';
@@ -9,15 +8,9 @@ interface ChoicePillProps {
   role: 'tab' | 'radio' | 'checkbox';
   isSelected: boolean;
   onPress(): void;
-  onLayout?(event: LayoutChangeEvent): void;
 }
 
-export function ChoicePill({
-  label,
-  role,
-  isSelected,
-  ...handlers
-}: ChoicePillProps): ReactElement {
+export function ChoicePill({ label, role, isSelected, onPress }: ChoicePillProps): ReactElement {
   const stateProps =
     role === 'tab' ? { 'aria-selected': isSelected } : { 'aria-checked': isSelected };
   const colorClass = isSelected ? 'border-primary bg-primary' : 'border-border bg-surface';
@@ -26,7 +19,7 @@ export function ChoicePill({
       accessibilityLabel={label}
       role={role}
       {...stateProps}
-      {...handlers}
+      onPress={() => onPress()}
       className={`min-h-target min-w-target max-w-[220px] items-center justify-center rounded-full border px-3.5 ${colorClass}`}
     >
       <Text variant="bodyStrong" color={isSelected ? 'onPrimary' : 'textMuted'} numberOfLines={1}>

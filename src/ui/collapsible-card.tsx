@@ -1,4 +1,4 @@
-import { type PropsWithChildren, type ReactElement, type ReactNode, useState } from 'react';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Card } from './card';
@@ -8,6 +8,8 @@ import { Touchable } from './touchable';
 
 interface CollapsibleCardProps extends PropsWithChildren {
   title: string;
+  isExpanded: boolean;
+  onToggle(): void;
   /** Shown beside the title while the card is expanded. */
   hint?: string;
   /** Shown beside the title while the card is collapsed. */
@@ -18,18 +20,19 @@ interface CollapsibleCardProps extends PropsWithChildren {
 
 export function CollapsibleCard({
   title,
+  isExpanded,
+  onToggle,
   hint,
   summary,
   collapsedContent,
   children,
 }: CollapsibleCardProps): ReactElement {
-  const [isExpanded, setIsExpanded] = useState(true);
   return (
     <Card className="px-card">
       <Touchable
         accessibilityLabel={title}
         aria-expanded={isExpanded}
-        onPress={() => setIsExpanded(!isExpanded)}
+        onPress={onToggle}
         className="min-h-field flex-row items-center gap-2 py-2"
       >
         <Text variant="heading">{title}</Text>

@@ -20,6 +20,7 @@ const ICON_PATHS = {
   copy: 'M9 9h11v11H9zM5 15H4V4h11v1',
   document: 'M6 3h8l4 4v14H6zM9.5 12h5M9.5 16h5',
   folder: 'M3 7a2 2 0 0 1 2-2h4l2 2.5h8a2 2 0 0 1 2 2V17a2 2 0 0 1-2 2H5a2 2 0 0 1-2-2z',
+  hourglass: 'M6 3h12M6 21h12M7.5 3v4l4.5 5 4.5-5V3M7.5 21v-4l4.5-5 4.5 5v4',
   import: 'M12 4v11M7.5 11l4.5 4.5 4.5-4.5M5 20h14',
   info: `${CIRCLE}M12 11v5M12 8v.01`,
   lock: 'M6 11h12v9H6zM8.5 11V8a3.5 3.5 0 0 1 7 0v3',

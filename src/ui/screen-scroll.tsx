@@ -3,6 +3,7 @@ import {
   type PropsWithChildren,
   type ReactElement,
   useCallback,
+  useEffect,
   useRef,
 } from 'react';
 import { ScrollView, View } from 'react-native';
@@ -16,15 +17,24 @@ const REVEAL_MARGIN = 36;
 export const RevealContext = createContext<(view: View | null) => void>(() => undefined);
 
 interface ScreenScrollProps extends PropsWithChildren {
+  resetKey?: string;
   onScrollOffset?(offset: number): void;
 }
 
 /** The scrolling column of a `Screen`. It keeps the focused field above the keyboard. */
-export function ScreenScroll({ onScrollOffset, children }: ScreenScrollProps): ReactElement {
+export function ScreenScroll({
+  resetKey,
+  onScrollOffset,
+  children,
+}: ScreenScrollProps): ReactElement {
   const navigator = useFieldNavigator();
   const scrollRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
   const viewportRef = useRef({ offset: 0, height: 0 });
+
+  useEffect(() => {
+    if (viewportRef.current.offset !== 0) scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [resetKey]);
 
   const revealView = useCallback((view: View | null) => {
     if (view === null || contentRef.current === null) return;

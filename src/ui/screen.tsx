@@ -16,8 +16,8 @@ export interface ScreenProps extends PropsWithChildren {
   keyboardAccessory?: ReactNode;
   /** Set it to false for content that scrolls itself. Such content gets no padding. */
   isScrollable?: boolean;
-  /** A change of this value remounts the content, scrolled to the top. */
-  contentKey?: string;
+  /** A change of this value scrolls to the top. */
+  scrollResetKey?: string;
   onScrollOffset?(offset: number): void;
 }
 
@@ -28,7 +28,7 @@ export function Screen({
   footer,
   keyboardAccessory,
   isScrollable = true,
-  contentKey,
+  scrollResetKey,
   onScrollOffset,
   children,
 }: ScreenProps): ReactElement {
@@ -52,7 +52,7 @@ export function Screen({
         </View>
         <View className="w-full max-w-column self-center px-screen">{notices}</View>
         {isScrollable ? (
-          <ScreenScroll key={contentKey} onScrollOffset={onScrollOffset}>
+          <ScreenScroll resetKey={scrollResetKey} onScrollOffset={onScrollOffset}>
             {children}
           </ScreenScroll>
         ) : (

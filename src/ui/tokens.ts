@@ -75,6 +75,7 @@ export const textStyles = {
   title: { fontFamily: fontFamilies.bold, fontSize: 17, lineHeight: 24 },
   headline: { fontFamily: fontFamilies.bold, fontSize: 22, lineHeight: 28, letterSpacing: -0.3 },
   display: { fontFamily: fontFamilies.bold, fontSize: 28, lineHeight: 34, letterSpacing: -0.4 },
+  figureTiny: { fontFamily: fontFamilies.mono, fontSize: 13, lineHeight: 18, letterSpacing: -0.4 },
   figureSmall: { fontFamily: fontFamilies.mono, fontSize: 15, lineHeight: 20 },
   figure: { fontFamily: fontFamilies.mono, fontSize: 17, lineHeight: 22 },
   figureLarge: { fontFamily: fontFamilies.mono, fontSize: 22, lineHeight: 28 },

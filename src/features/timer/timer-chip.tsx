@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 
 import { getActiveTimerStages } from '@/domain/active-timers';
 import { getExerciseDisplay } from '@/domain/exercise-timer';
@@ -10,6 +10,7 @@ import { formatSeconds } from '@/domain/time';
 import type { Stage } from '@/domain/types';
 import { useShowCalculator } from '@/features/shell/navigation';
 import { getOpenPatient, useAppState, useSyncedTime } from '@/state/hooks';
+import { Icon } from '@/ui/icon';
 import { usePalette } from '@/ui/palette';
 import { Text } from '@/ui/text';
 import { Touchable } from '@/ui/touchable';
@@ -32,9 +33,8 @@ function getChipContent(stage: Stage, nowMs: number): ChipContent {
   }
   const { phase, seconds } = getExerciseDisplay(stage.timer, nowMs);
   const name = stage.wattLoad === null ? STAGE_TYPE_LABELS.exercise : formatWatts(stage.wattLoad);
-  return phase === 'countdown'
-    ? { text: `${name} · ${formatSeconds(seconds)} left`, phase }
-    : { text: `${name} · ${formatSeconds(seconds)}`, phase: 'total' };
+  const text = `${name} · ${formatSeconds(seconds)}`;
+  return { text, phase: phase === 'countdown' ? phase : 'total' };
 }
 
 /** Returns the uids of the open patient's stages that have an active timer. */
@@ -50,6 +50,7 @@ export function useShowTimer(): (stageUid: string) => void {
   const { session } = useAppState();
   const showCalculator = useShowCalculator();
   return (stageUid) => {
+    Keyboard.dismiss();
     session.selectStage(stageUid);
     showCalculator();
   };
@@ -67,14 +68,19 @@ export function TimerChip({ stageUid }: { stageUid: string }): ReactElement | nu
   if (chipContent === null) return null;
 
   const { content, background } = PHASE_STYLES[chipContent.phase];
+  const isCountingDown = chipContent.phase !== 'total';
   return (
     <Touchable
-      accessibilityLabel={`Show timer: ${chipContent.text}`}
+      accessibilityLabel={`Show timer: ${chipContent.text} ${isCountingDown ? 'left' : 'total'}`}
       onPress={() => showTimer(stageUid)}
       className="min-h-target justify-center"
     >
-      <View className="rounded-chip px-2 py-1" style={{ backgroundColor: palette[background] }}>
-        <Text variant="figureSmall" color={content} numberOfLines={1} className="tracking-tighter">
+      <View
+        className="flex-row items-center gap-1 rounded-chip px-2 py-1"
+        style={{ backgroundColor: palette[background] }}
+      >
+        {isCountingDown && <Icon name="hourglass" color={content} size={13} />}
+        <Text variant="figureTiny" color={content} numberOfLines={1}>
           {chipContent.text}
         </Text>
       </View>

@@ -1,0 +1,80 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import {
+  getLegsUpPhase,
+  getLegsUpSeconds,
+  LEGS_UP_COUNTDOWN_MS,
+  type LegsUpPhase,
+  pauseLegsUp,
+  resumeLegsUp,
+} from '@/domain/legs-up-timer';
+import { formatSeconds, SECOND_MS } from '@/domain/time';
+import { IDLE_TIMER, startTimer } from '@/domain/timer';
+import { useStageTime } from '@/features/stage/use-stage';
+import { FinishedLabel } from '@/features/timer/finished-label';
+import { TimerRing } from '@/features/timer/timer-ring';
+import { applyToTimer, useTimerActions } from '@/features/timer/use-timer-actions';
+import { Button } from '@/ui/button';
+import { HeroCard } from '@/ui/hero-card';
+import { useIsNarrow } from '@/ui/use-is-narrow';
+
+const COUNTDOWN_SECONDS = LEGS_UP_COUNTDOWN_MS / SECOND_MS;
+const COUNTDOWN_CAPTION = `of ${formatSeconds(COUNTDOWN_SECONDS)}`;
+
+const CAPTIONS: Record<LegsUpPhase, string> = {
+  idle: 'Ready',
+  running: COUNTDOWN_CAPTION,
+  paused: 'Paused',
+  finished: COUNTDOWN_CAPTION,
+};
+
+const MAIN_ACTIONS = {
+  idle: { label: 'Start', icon: 'play', transition: startTimer },
+  running: { label: 'Pause', icon: 'pause', transition: pauseLegsUp },
+  paused: { label: 'Resume', icon: 'play', transition: resumeLegsUp },
+} as const;
+
+function LegsUpRing({ phase }: { phase: LegsUpPhase }): ReactElement {
+  const seconds = useStageTime(({ timer }, nowMs) => getLegsUpSeconds(timer, nowMs));
+  return (
+    <TimerRing
+      seconds={seconds}
+      caption={CAPTIONS[phase]}
+      progress={seconds / COUNTDOWN_SECONDS}
+      color={phase === 'paused' ? 'onHeroMuted' : 'onHero'}
+    />
+  );
+}
+
+export function LegsUpCard(): ReactElement {
+  const { runTransition, runMainTransition } = useTimerActions();
+  const isNarrow = useIsNarrow();
+  const phase = useStageTime(({ timer }, nowMs) => getLegsUpPhase(timer, nowMs));
+  const mainAction = phase === 'finished' ? null : MAIN_ACTIONS[phase];
+  return (
+    <HeroCard>
+      <View className={`flex-row items-center ${isNarrow ? 'gap-2' : 'gap-card'}`}>
+        <LegsUpRing phase={phase} />
+        <View className="flex-1 gap-2.5">
+          {mainAction ? (
+            <Button
+              label={mainAction.label}
+              icon={isNarrow ? undefined : mainAction.icon}
+              variant="heroPrimary"
+              onPress={() => runMainTransition(applyToTimer(mainAction.transition))}
+            />
+          ) : (
+            <FinishedLabel label="Finished" />
+          )}
+          <Button
+            label="Reset"
+            variant="heroSecondary"
+            isDisabled={phase === 'idle'}
+            onPress={() => runTransition(applyToTimer(() => IDLE_TIMER))}
+          />
+        </View>
+      </View>
+    </HeroCard>
+  );
+}

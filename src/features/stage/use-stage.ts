@@ -1,0 +1,46 @@
+import { createContext, useContext } from 'react';
+
+import type { ReadingKey } from '@/domain/parameters';
+import { getReading, type Reading } from '@/domain/readings';
+import type { Patient, Stage } from '@/domain/types';
+import { findSessionStage, useAppState, useSession, useSyncedTime } from '@/state/hooks';
+import type { SessionState } from '@/state/session';
+
+/** The uid of the stage that the Calculator shows. */
+export const StageUidContext = createContext('');
+
+export function useStageUid(): string {
+  return useContext(StageUidContext);
+}
+
+function requireStage(state: SessionState, stageUid: string): [Stage, Patient] {
+  const stage = findSessionStage(state, stageUid);
+  if (!state.patient || !stage) throw new Error(`The open patient has no stageUid ${stageUid}`);
+  return [stage, state.patient];
+}
+
+/** Selects from the shown stage. The component re-renders only when the selection changes. */
+export function useStage<Value>(select: (stage: Stage, patient: Patient) => Value): Value {
+  const stageUid = useStageUid();
+  return useSession((state) => select(...requireStage(state, stageUid)));
+}
+
+/** Selects from the shown stage and the synced time, on each tick and each edit. */
+export function useStageTime<Value>(select: (stage: Stage, nowMs: number) => Value): Value {
+  const { session } = useAppState();
+  const stageUid = useStageUid();
+  return useSyncedTime((nowMs) => {
+    const [stage] = requireStage(session.store.getState(), stageUid);
+    return select(stage, nowMs);
+  });
+}
+
+export function useReading(key: ReadingKey): Reading {
+  return useStage((stage, patient) => getReading(patient, stage, key));
+}
+
+export function useEditStage(): (update: (stage: Stage) => Stage, saveDelayMs?: number) => void {
+  const { session } = useAppState();
+  const stageUid = useStageUid();
+  return (update, saveDelayMs) => session.editStage(stageUid, update, saveDelayMs);
+}
