@@ -46,7 +46,7 @@ export const VARIABLES = {
   cardiacIndex: describeParameter('cardiacIndex', 'Cardiac index'),
   heartRate: describeParameter('hr', 'Heart rate'),
   strokeVolume: describeParameter('strokeVolume', 'Stroke volume'),
-  pvr: describeParameter('pvr', 'Pulmonary vascular resistance, in Wood units'),
+  pvr: describeParameter('pvr', 'Resistance (Wood units)'),
   restMpap: describeParameter('mpap', 'mPAP of the first Rest stage', 'Rest mPAP'),
   restPcwp: describeParameter('pcwp', 'PCWP of the first Rest stage', 'Rest PCWP'),
   restOutput: describeParameter('cardiacOutput', 'CO of the first Rest stage', 'Rest CO'),
