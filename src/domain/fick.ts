@@ -53,10 +53,17 @@ export function requireBsa(size: BodySize, bsa: number | undefined): Result {
   return requireInput(bsa ?? null, ...missingInputs);
 }
 
+function requireAge(patient: Patient): Result {
+  const ageYears = getAgeYears(patient);
+  return ageYears === null && patient.dob !== null
+    ? createErrorResult('Date of birth is after the procedure date')
+    : requireInput(ageYears, PATIENT_INPUT_NAMES.dob);
+}
+
 function estimateVo2(patient: Patient): Result {
   const { bsaFactor, logAgeFactor, intercept, minAgeYears } = VO2_ESTIMATE;
   const operands = {
-    ageYears: requireInput(getAgeYears(patient), PATIENT_INPUT_NAMES.dob),
+    ageYears: requireAge(patient),
     sexIntercept: requireInput(patient.sex && intercept[patient.sex], PATIENT_INPUT_NAMES.sex),
     bsa: requireBsa(patient, calculateBsa(patient)?.powerLaw),
   };

@@ -14,13 +14,19 @@ export interface LoadLogRow {
   wattLoad: number;
 }
 
+/** After the device clock has moved back, the age of `entry` is unknown, so it is preserved. */
+function isAmendable(entry: LoadChange, nowMs: number): boolean {
+  const ageMs = nowMs - Date.parse(entry.changedAt);
+  return ageMs >= 0 && ageMs <= AMEND_WINDOW_MS;
+}
+
 export function appendLoadChange(
   log: readonly LoadChange[],
   wattLoad: number,
   nowMs: number,
 ): LoadChange[] {
   const lastEntry = log.at(-1);
-  if (lastEntry === undefined || getElapsedMs(lastEntry.changedAt, nowMs) > AMEND_WINDOW_MS) {
+  if (lastEntry === undefined || !isAmendable(lastEntry, nowMs)) {
     const changedAt = getTimestampNotBefore(lastEntry?.changedAt ?? null, nowMs);
     return [...log, { changedAt, wattLoad }];
   }

@@ -6,6 +6,7 @@ import {
   isKeyOf,
   PARAMETERS,
   type ReadingKey,
+  SLOPE_KEYS,
 } from './parameters';
 import { requireStageInput } from './pressures';
 import { createErrorResult, formatMissingCause, type Result } from './result';
@@ -28,7 +29,8 @@ export interface Reading extends Evaluation {
   sourceNote: string | null;
 }
 
-const FLOW_KEYS = ['cardiacOutput', 'cardiacIndex', 'strokeVolume', 'pvr'] as const;
+/** The values that depend on CO, and so on VO₂ if the method is Fick. */
+const FLOW_KEYS = ['cardiacOutput', 'cardiacIndex', 'strokeVolume', 'pvr', ...SLOPE_KEYS] as const;
 
 /** Records are immutable, so results are valid for as long as their `Patient` object lives. */
 const resultCache = new WeakMap<Patient, Map<Stage, StageResults>>();
