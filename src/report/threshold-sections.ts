@@ -1,0 +1,30 @@
+import { getSetDisplayName } from '@/domain/preinstalled-sets';
+import { getThresholdSummary, type ThresholdSummaryRow } from '@/domain/threshold-summary';
+import type { Patient } from '@/domain/types';
+
+import { isolateText, joinContents, type Markup } from './markup';
+import { renderReadingRow, renderTableSections } from './reading-table';
+import { renderStageTitle } from './stage-title';
+
+/** Only the stage's part of `title` is the user's text, so only that part is isolated. */
+function renderSummaryRow({ title, reading }: ThresholdSummaryRow): Markup {
+  const stageTitle = title.slice(0, -reading.label.length).trimEnd();
+  return renderReadingRow(reading, [renderStageTitle(stageTitle), ' ', reading.label]);
+}
+
+export function renderThresholdSections(patient: Patient): Markup[] {
+  const { thresholdSet } = patient;
+  if (thresholdSet === null) {
+    return renderTableSections(patient, 'Thresholds', 'No threshold set is applied.', []);
+  }
+  const rows = getThresholdSummary(patient).map(renderSummaryRow);
+  const details = [
+    ...thresholdSet.studyParams
+      .split('\n')
+      .filter((line) => line.trim() !== '')
+      .map(isolateText),
+    rows.length === 0 ? 'This set has no rules.' : null,
+  ];
+  const title = ['Thresholds: ', isolateText(getSetDisplayName(thresholdSet))];
+  return renderTableSections(patient, title, joinContents(details, ' · '), rows);
+}

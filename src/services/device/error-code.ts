@@ -1,0 +1,4 @@
+/** Expo modules derive `code` from the name of the native exception. */
+export function hasErrorCode(error: unknown, code: string): boolean {
+  return typeof error === 'object' && error !== null && 'code' in error && error.code === code;
+}
