@@ -26,6 +26,8 @@ const FIELD_NAMES: Record<string, string> = {
   onTableAt: 'The on-table time',
   timeZone: 'The time zone',
   stages: 'The stage list',
+  label: 'The name',
+  coMethod: 'The CO method',
   timer: 'The timer',
 };
 
@@ -48,6 +50,7 @@ function formatIssue({ path, message }: z.core.$ZodIssue): string {
 
 function getDefaultIssueMessage(issue: z.core.$ZodRawIssue): string {
   if (issue.input === undefined) return 'is missing';
+  if (issue.code === 'invalid_value') return `must be ${issue.values.join(' or ')}`;
   return issue.code === 'invalid_type' ? 'has the wrong type of value' : 'has an invalid value';
 }
 

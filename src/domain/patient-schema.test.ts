@@ -17,16 +17,19 @@ it.each([
   [{ id: 142 }, 'The patient ID has the wrong type of value.'],
   [{ id: '  ' }, 'The patient ID must have 1–64 characters.'],
   [{ id: 'x'.repeat(65) }, 'The patient ID must have 1–64 characters.'],
-  [{ sex: 'f' }, 'The sex has an invalid value.'],
-  [{ dob: '1954-02-30' }, 'The date of birth is not a real date.'],
+  [{ sex: 'f' }, 'The sex must be male or female.'],
+  [{ dob: '1954-02-30' }, 'The date of birth must be a real date, written like 1954-03-15.'],
   [{ dob: '1899-12-31' }, 'The date of birth is before 1900.'],
   [{ weightValue: 301 }, 'The weight must be 20–300 kg (up to 2 decimals).'],
   [{ heightUnit: 'in' }, 'The height must be 40–90 in (up to 2 decimals).'],
-  [{ weightUnit: 'st' }, 'The weight unit has an invalid value.'],
-  [{ onTableAt: '2027-01-11T08:12:00' }, 'The on-table time is not a valid date and time.'],
+  [{ weightUnit: 'st' }, 'The weight unit must be kg or lb.'],
+  [
+    { onTableAt: '2027-01-11T08:12:00' },
+    'The on-table time must be a time written like 2027-01-11T08:12:00Z.',
+  ],
   [{ timeZone: 'Mars/Olympus' }, 'The time zone is not a known time zone.'],
   [{ thresholdSet: { id: 'x' } }, 'The threshold set in the file is not valid.'],
-  [{ schemaVersion: 0 }, 'The field “schemaVersion” has an invalid value.'],
+  [{ schemaVersion: 0 }, 'The field “schemaVersion” must be 1.'],
   [{ stages: [] }, 'The stage list is empty.'],
   [{ stages: [null] }, 'Stage 1 has the wrong type of value.'],
 ])('refuses a record with %j', (overrides, expectedMessage) => {
@@ -36,10 +39,11 @@ it.each([
 it.each([
   [{ pcwp: 151 }, 'PCWP in stage 2 must be 0–150 mmHg (whole numbers).'],
   [{ pcwp: 14.5 }, 'PCWP in stage 2 must be 0–150 mmHg (whole numbers).'],
+  [{ coMethod: 'Thermo' }, 'The CO method in stage 2 must be thermo or fick.'],
   [{ pcwp: '14' }, 'PCWP in stage 2 has the wrong type of value.'],
   [
     { stamps: { rap: 'noon', pas: null, pcwp: null } },
-    'The field “stamps.rap” in stage 2 is not a valid date and time.',
+    'The field “stamps.rap” in stage 2 must be a time written like 2027-01-11T08:12:00Z.',
   ],
   [
     { timer: { ...IDLE_TIMER, state: 'running' } },

@@ -45,7 +45,10 @@ function isStopAfterStart({ startedAt, stoppedAt }: Timer): boolean {
   return startedAt === null || stoppedAt === null || Date.parse(stoppedAt) >= Date.parse(startedAt);
 }
 
-const timestampSchema = z.iso.datetime({ offset: true, error: 'is not a valid date and time' });
+const timestampSchema = z.iso.datetime({
+  offset: true,
+  error: 'must be a time written like 2027-01-11T08:12:00Z',
+});
 const stampSchema = z.nullable(timestampSchema);
 
 const timerSchema = z
@@ -122,7 +125,7 @@ const idSchema = z.string().check(
 );
 
 const birthDateSchema = z.iso
-  .date('is not a real date')
+  .date('must be a real date, written like 1954-03-15')
   .check(z.refine((date) => date >= MIN_BIRTH_DATE, 'is before 1900'));
 
 /** Record format version 1. Unknown keys and `bsa` are dropped. */
