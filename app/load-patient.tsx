@@ -1,0 +1,1 @@
+export { LoadPatientScreen as default } from '@/features/load-patient/load-patient-screen';
