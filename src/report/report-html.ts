@@ -38,6 +38,8 @@ function renderHeader(patient: Patient): Markup {
 
 function renderFooter(patient: Patient, { appVersion, clockOffsetMs }: ReportOptions): Markup {
   const sentences = [
+    DISCLAIMER,
+    ROUNDING_RULE,
     `Times are in the ${patient.timeZone} time zone.`,
     clockOffsetMs
       ? `Clock offset ${formatClockOffset(clockOffsetMs)} when this report was made.`
@@ -45,7 +47,7 @@ function renderFooter(patient: Patient, { appVersion, clockOffsetMs }: ReportOpt
     appVersion === undefined ? null : `App version ${appVersion}.`,
     `Constants version ${CONSTANTS_VERSION}.`,
   ];
-  return markup`<footer><p>${DISCLAIMER} ${ROUNDING_RULE}</p> <p>${joinContents(sentences, ' ')}</p></footer>`;
+  return markup`<footer>${joinContents(sentences, ' ')}</footer>`;
 }
 
 /** Returns the self-contained A4 document that the preview, the printout and the PDF all use. */

@@ -78,9 +78,9 @@ th, td {
   text-align: left;
   vertical-align: top;
 }
-th:first-child { width: 42%; }
+th:first-child { width: 41%; }
 thead th { padding-top: 3px; font-size: 10px; font-weight: 600; color: ${COLORS.textMuted}; }
-thead th:last-child { width: 24%; }
+thead th:last-child { width: 27%; }
 .group .note { margin-left: 6px; }
 .group th { padding-top: 2px; font-weight: 700; background: ${COLORS.surfaceAlt}; }
 .note, .status { color: ${COLORS.textMuted}; }
@@ -100,5 +100,5 @@ thead th:last-child { width: 24%; }
 .dense td { font-size: 10px; letter-spacing: -0.3px; }
 .dense thead span { writing-mode: vertical-rl; display: inline-block; font-size: 10px; line-height: 14px; white-space: nowrap; }
 
-footer { margin-top: 10px; font-size: 10px; line-height: 14px; color: ${COLORS.textMuted}; }
+footer { margin-top: 10px; font-size: 10px; line-height: 13px; color: ${COLORS.textMuted}; }
 `;
