@@ -1,6 +1,6 @@
 import { buildPatient, buildReferencePatient, buildStage } from '@test/support/builders';
 
-import { openApp, tap } from '../support/app';
+import { expect, openApp, tap } from '../support/app';
 
 const FICK_INPUTS = { hb: 14, saO2: 98, svO2: 68, paO2: 95, spap: 41, dpap: 15, pcwp: 12 };
 
@@ -13,6 +13,8 @@ function buildFickPatient(type, overrides = {}) {
 async function openSection(page, title) {
   await openApp(page, { route: '/formulas' });
   await tap(page, title);
+  const heading = page.getByRole('heading', { name: title, exact: true });
+  await expect(heading).toBeInViewport();
 }
 
 async function openSheet(page, patient, tileLabelPattern, stageLabel = null) {

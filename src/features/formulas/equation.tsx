@@ -6,8 +6,8 @@ import type { ColorName, TextVariant } from '@/ui/tokens';
 
 import { type Expression, formatExpression } from './formula';
 
-/** A long expression wraps before an operator, never inside a term. */
-const TERM_BOUNDARY_PATTERN = / (?=[×+−] )/;
+const TERM_BOUNDARY_PATTERN = / (?=[+−] )/;
+const FACTOR_BOUNDARY_PATTERN = / (?=[×/] )/;
 
 export interface EquationLine {
   expression: Expression;
@@ -21,24 +21,40 @@ const LINE_STYLES: Record<EquationLine['kind'], { variant: TextVariant; color: C
   result: { variant: 'figureSmall', color: 'primary' },
 };
 
-function Terms({ text, kind }: { text: string; kind: EquationLine['kind'] }): ReactElement {
+interface FragmentProps {
+  text: string;
+  kind: EquationLine['kind'];
+}
+
+function Factor({ text, kind }: FragmentProps): ReactElement {
+  const [base, exponent] = text.split('^');
   return (
-    <View className="flex-row flex-wrap gap-x-1.5">
-      {text.split(TERM_BOUNDARY_PATTERN).map((term, index) => {
-        const [base, exponent] = term.split('^');
-        return (
-          <View key={index} className="max-w-full flex-row items-start">
-            <Text {...LINE_STYLES[kind]} className="shrink">
-              {base}
-            </Text>
-            {exponent !== undefined && (
-              <Text variant="caption" className="-mt-1 ml-px">
-                {exponent}
-              </Text>
-            )}
-          </View>
-        );
-      })}
+    <View className="max-w-full flex-row items-start">
+      <Text {...LINE_STYLES[kind]} className="shrink">
+        {base}
+      </Text>
+      {exponent !== undefined && (
+        <Text variant="caption" className="-mt-1 ml-px">
+          {exponent}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+/** Wraps between terms, and between the factors of a term only if it is wider than a line. */
+function Terms({ text, kind }: FragmentProps): ReactElement {
+  // The gap equals the width of a space in the line's font.
+  const rowClass = `max-w-full flex-row flex-wrap ${kind === 'symbols' ? 'gap-x-1' : 'gap-x-2'}`;
+  return (
+    <View className={rowClass}>
+      {text.split(TERM_BOUNDARY_PATTERN).map((term, termIndex) => (
+        <View key={termIndex} className={rowClass}>
+          {term.split(FACTOR_BOUNDARY_PATTERN).map((factor, factorIndex) => (
+            <Factor key={factorIndex} text={factor} kind={kind} />
+          ))}
+        </View>
+      ))}
     </View>
   );
 }

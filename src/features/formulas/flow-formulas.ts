@@ -32,7 +32,7 @@ export const FLOW_FORMULAS = {
     title: 'Pulmonary vascular resistance',
     result: 'pvr',
     expression: { text: '{tpg}', divisor: '{cardiacOutput}' },
-    note: 'There is no result if the displayed TPG is 0 or less.',
+    absenceNote: 'There is no result if the displayed TPG is 0 or less.',
     rounding: ROUNDING_TEXTS.oneDecimal,
     citations: [CITATIONS.rosenkranz],
   },

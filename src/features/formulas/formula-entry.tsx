@@ -38,7 +38,8 @@ interface FormulaEntryProps {
 }
 
 export function FormulaEntry({ entryNumber, formula }: FormulaEntryProps): ReactElement {
-  const { title, result, expression, note, rounding, citations } = formula;
+  const { title, result, expression, note, absenceNote, rounding, citations } = formula;
+  const noteText = [note, absenceNote].filter(Boolean).join(' ');
   const isVo2Estimate = formula === FICK_FORMULAS.estimatedVo2;
   return (
     <Card>
@@ -61,7 +62,7 @@ export function FormulaEntry({ entryNumber, formula }: FormulaEntryProps): React
           <VariableRow key={key} {...VARIABLES[key]} />
         ))}
       </View>
-      {note !== undefined && <Text>{note}</Text>}
+      {noteText !== '' && <Text>{noteText}</Text>}
       <Footnote label="Rounding" lines={[rounding]} />
       <CitationList citations={citations} />
       {isVo2Estimate && (

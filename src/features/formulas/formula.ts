@@ -13,6 +13,8 @@ export interface Formula {
   /** Names each variable as `{key}`. Null for a value that is entered. */
   expression: Expression | null;
   note?: string;
+  /** When there is no result. A sheet omits it, because it states the actual cause. */
+  absenceNote?: string;
   rounding: string;
   citations: string[];
 }
