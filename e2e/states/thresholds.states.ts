@@ -29,7 +29,7 @@ function openEditor(page, setId, options = {}) {
 
 async function openCaseRules(page, options) {
   await openApp(page, { route: '/calculator', ...options });
-  await page.getByRole('button', { name: /RESPONDER-HF/ }).click();
+  await tap(page, 'Rules of RESPONDER-HF');
 }
 
 export const states = {

@@ -31,10 +31,11 @@ export function formatRuleSentence(rule: ThresholdRule): string {
     ...(max === null ? [] : [`above ${formatRuleBound(rule, max)}`]),
   ];
   const predicate = `${label} is ${conditions.join(' or ')} ${unit}`;
-  const stagesText = getStageLabels(rule).join(' or ');
-  return stagesText === ''
-    ? `Flag when ${predicate} in any stage`
-    : `Flag when ${stagesText} ${predicate}`;
+  const stageLabels = getStageLabels(rule);
+  const lastLabel = stageLabels.pop();
+  if (lastLabel === undefined) return `Flag when ${predicate} in any stage`;
+  if (stageLabels.length === 0) return `Flag when ${lastLabel} ${predicate}`;
+  return `Flag when ${predicate} in ${stageLabels.join(', ')} or ${lastLabel}`;
 }
 
 /**

@@ -1,6 +1,6 @@
 import { areRulesEqual, DEFAULT_THRESHOLD_SET } from '@/domain/preinstalled-sets';
 import { formatStudyParams } from '@/domain/rule-text';
-import type { ThresholdSet } from '@/domain/types';
+import type { ThresholdRule, ThresholdSet } from '@/domain/types';
 import type { AppState } from '@/state/app-state';
 import { getOpenPatient } from '@/state/hooks';
 import { findThresholdSet, getActiveThresholdSet } from '@/state/preferences';
@@ -26,21 +26,18 @@ export async function saveSet(
 }
 
 /**
- * Asks about the user's own study parameters if the rules changed and the text did not. Resolves
+ * Asks about the user's own study parameters if they were written for other rules. Resolves
  * to the set to save, or to null if the sheet is dismissed.
  */
 export async function reviewStudyParams(
   sheets: Sheets,
-  originalSet: ThresholdSet,
   editedSet: ThresholdSet,
+  describedRules: readonly ThresholdRule[],
 ): Promise<ThresholdSet | null> {
   const { studyParams, rules } = editedSet;
   const generatedText = formatStudyParams(rules);
   const isStale =
-    studyParams !== '' &&
-    studyParams !== generatedText &&
-    studyParams === originalSet.studyParams &&
-    !areRulesEqual(rules, originalSet.rules);
+    studyParams !== '' && studyParams !== generatedText && !areRulesEqual(rules, describedRules);
   if (!isStale) return editedSet;
   return sheets.showChoices({
     title: 'Is your text still right?',

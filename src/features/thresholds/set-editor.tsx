@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { findPreinstalledSet, isSetEdited } from '@/domain/preinstalled-sets';
 import {
   createSetDraft,
+  getValidRules,
   parseSetDraft,
   type SetDraft,
   type SetDraftResult,
@@ -44,6 +45,8 @@ export function SetEditor({ originalSet, isNew }: SetEditorProps): ReactElement 
   const [draft, setDraft] = useState(initialDraft);
   const [expandedUid, setExpandedUid] = useState<string | null>(null);
   const [refusedSaveCount, setRefusedSaveCount] = useState(0);
+  // The rules as they were when the study parameters were last typed.
+  const [describedRules, setDescribedRules] = useState(originalSet.rules);
   const result = parseSetDraft(draft, storedSets);
   const refusal = refusedSaveCount > 0 ? formatRefusal(result) : null;
   const publishedSet = findPreinstalledSet(originalSet.id)?.thresholdSet;
@@ -60,7 +63,7 @@ export function SetEditor({ originalSet, isNew }: SetEditorProps): ReactElement 
       setRefusedSaveCount((count) => count + 1);
       return false;
     }
-    const reviewedSet = await reviewStudyParams(sheets, originalSet, result.thresholdSet);
+    const reviewedSet = await reviewStudyParams(sheets, result.thresholdSet, describedRules);
     if (reviewedSet !== null) await saveSet(appState, sheets, reviewedSet);
     return reviewedSet !== null;
   }
@@ -108,7 +111,10 @@ export function SetEditor({ originalSet, isNew }: SetEditorProps): ReactElement 
       />
       <StudyParamsCard
         draft={draft}
-        onChange={(customStudyParams) => updateDraft({ customStudyParams })}
+        onChange={(customStudyParams) => {
+          updateDraft({ customStudyParams });
+          setDescribedRules(getValidRules(draft));
+        }}
       />
       {publishedSet && isSetEdited(originalSet) && (
         <Button
