@@ -41,6 +41,8 @@ export interface Session {
   /** Saves the form's data, and moves the record if `fileName` differs from its current file. */
   saveBasicData(basicData: BasicData, fileName: string): Promise<boolean>;
   selectStage(stageUid: string): void;
+  /** Also true for its file under an earlier ID, which stays until the new one is written. */
+  isOpenPatientFile(fileName: string): boolean;
   /** Deletes any stored file. The open patient is closed first if the file is its own. */
   deleteFile(fileName: string): Promise<void>;
   flush(): Promise<boolean>;
@@ -160,6 +162,8 @@ export function createSession(
     selectStage(selectedStageUid) {
       store.setState({ selectedStageUid, selectionCount: store.getState().selectionCount + 1 });
     },
+    isOpenPatientFile: (fileName) =>
+      fileName === store.getState().fileName || ownFileNames.has(fileName),
     async deleteFile(fileName) {
       if (fileName === store.getState().fileName) await replacePatient(null, null);
       // A write that is still in progress would create the file again.

@@ -69,6 +69,37 @@ describe('sharing the open patient', () => {
   });
 });
 
+describe('the file under the earlier ID, while a corrected ID is not yet written', () => {
+  async function createFailedCorrection() {
+    const scenario = await createScenario({ labels: ['Share JSON'], isDiskFull: true });
+    await scenario.session.saveBasicData({ id: 'T9' }, 'T9.json');
+    return scenario;
+  }
+
+  it('is not shared without a confirmation', async () => {
+    const { context, entry, services } = await createFailedCorrection();
+    await showFileMenu(context, entry);
+    expect(services.sharing.shareFile).not.toHaveBeenCalled();
+  });
+
+  it('is replaced by the new file for sharing once there is space', async () => {
+    const { context, entry, services, patientStore } = await createFailedCorrection();
+    patientStore.isFailingWrites = false;
+    await showFileMenu(context, entry);
+    expect(services.sharing.shareFile).toHaveBeenCalledWith(
+      patientStore.getFileUri('T9.json'),
+      'json',
+    );
+  });
+
+  it('leads to the patient in memory', async () => {
+    const { context, patientStore, getOpenPatient } = await createFailedCorrection();
+    patientStore.isFailingWrites = false;
+    await openFile(context, 'T1.json');
+    expect(getOpenPatient().id).toBe('T9');
+  });
+});
+
 it('reports a file that could not be deleted', async () => {
   const { context, entry, patientStore } = await createScenario({ labels: ['Delete'] });
   patientStore.isFailingDeletes = true;

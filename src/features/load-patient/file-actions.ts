@@ -24,15 +24,9 @@ export interface ActionContext {
 /** Resolves to the failure to show, or to null if the action finished or was cancelled. */
 export type ActionResult = Promise<ActionFailure | null>;
 
-function isFileOpen({ session }: AppState, fileName: string): boolean {
-  return session.store.getState().fileName === fileName;
-}
-
 export async function openFile(context: ActionContext, fileName: string): ActionResult {
   const { appState, sheets, showCalculator } = context;
-  if (!isFileOpen(appState, fileName)) {
-    // Saving a corrected ID deletes the earlier file, which must not be read before that.
-    await appState.session.flush();
+  if (!appState.session.isOpenPatientFile(fileName)) {
     const result = await readPatientFile(appState.services.patientStore, fileName);
     if (!result.ok) return { title: UNREADABLE_FILE_TITLE, message: result.errorMessage };
     if (!(await confirmPatientClose(appState, sheets))) return null;
@@ -66,20 +60,27 @@ export function importFile(context: ActionContext): ActionResult {
   }));
 }
 
+/** Writes the open patient's changes first. Resolves to null if the user declines an older file. */
+async function chooseFileToShare(
+  { appState: { session }, sheets }: ActionContext,
+  entry: PatientListEntry,
+): Promise<string | null> {
+  if (!session.isOpenPatientFile(entry.fileName)) return entry.fileName;
+  if (await session.flush()) return session.store.getState().fileName;
+  const isConfirmed = await sheets.requestConfirmation({
+    title: `${getEntryTitle(entry)} is not saved`,
+    message: 'Its latest changes could not be written to this phone, so the file lacks them.',
+    confirmLabel: 'Share the older file',
+    isDestructive: true,
+  });
+  return isConfirmed ? entry.fileName : null;
+}
+
 async function shareFile(context: ActionContext, entry: PatientListEntry): ActionResult {
-  const { appState, sheets } = context;
-  const { patientStore, sharing } = appState.services;
-  const isStale = isFileOpen(appState, entry.fileName) && !(await appState.session.flush());
-  if (isStale) {
-    const isConfirmed = await sheets.requestConfirmation({
-      title: `${getEntryTitle(entry)} is not saved`,
-      message: 'Its latest changes could not be written to this phone, so the file lacks them.',
-      confirmLabel: 'Share the older file',
-      isDestructive: true,
-    });
-    if (!isConfirmed) return null;
-  }
-  const outcome = await sharing.shareFile(patientStore.getFileUri(entry.fileName), 'json');
+  const { patientStore, sharing } = context.appState.services;
+  const fileName = await chooseFileToShare(context, entry);
+  if (fileName === null) return null;
+  const outcome = await sharing.shareFile(patientStore.getFileUri(fileName), 'json');
   const message = getShareErrorMessage(outcome);
   return message === null ? null : { title: 'Not shared', message };
 }
@@ -87,7 +88,8 @@ async function shareFile(context: ActionContext, entry: PatientListEntry): Actio
 async function deleteFile(context: ActionContext, entry: PatientListEntry): ActionResult {
   const { appState, sheets } = context;
   const title = getEntryTitle(entry);
-  const openText = isFileOpen(appState, entry.fileName) ? 'This case is open now. ' : '';
+  const isOpen = appState.session.store.getState().fileName === entry.fileName;
+  const openText = isOpen ? 'This case is open now. ' : '';
   const isConfirmed = await sheets.requestConfirmation({
     title: `Delete ${title}?`,
     message: `${openText}Deleting removes it from this phone, and cannot be undone.`,

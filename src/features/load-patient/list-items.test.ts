@@ -48,6 +48,7 @@ it.each(['unread', 'unreadable'])('finds an %s file by its name', (kind) => {
 it.each([
   ['Site 04 · 09:50', { isToday: true, isOpen: false, institution: 'Site 04' }],
   ['Open now · 09:50', { isToday: true, isOpen: true, institution: 'Site 04' }],
+  ['University Hospital… · 09:50', { isToday: true, institution: 'University Hospital Basel' }],
   ['11 Jan 2027, 09:50', { isToday: false, isOpen: false, institution: '' }],
 ])('formats the subtitle %s', (expectedText, { isToday, isOpen, institution }) => {
   const entry = buildEntry('A', { summary: { kind: 'record', id: 'A', institution } });

@@ -3,6 +3,9 @@ import { UNREADABLE_FILE_TITLE } from '@/domain/patient-record';
 import { formatDateTime, formatShortTime } from '@/domain/time';
 import type { PatientListEntry } from '@/state/patient-list';
 
+/** Leaves room for the date within a subtitle's two lines on a narrow phone. */
+const MAX_INSTITUTION_CHARACTERS = 20;
+
 export interface RowItem {
   kind: 'row';
   entry: PatientListEntry;
@@ -18,13 +21,22 @@ export function getEntryTitle({ summary, fileName }: PatientListEntry): string {
   return summary.kind === 'record' ? summary.id : fileName;
 }
 
+function truncateInstitution(institution: string): string {
+  const characters = [...institution.trim()];
+  if (characters.length <= MAX_INSTITUTION_CHARACTERS) return characters.join('');
+  return `${characters
+    .slice(0, MAX_INSTITUTION_CHARACTERS - 1)
+    .join('')
+    .trimEnd()}…`;
+}
+
 export function formatRowSubtitle(
   { entry: { summary, modifiedAtMs }, isToday }: RowItem,
   isOpen: boolean,
   timeZone: string,
 ): string {
   if (summary.kind === 'unreadable') return UNREADABLE_FILE_TITLE;
-  const institution = summary.kind === 'record' ? summary.institution.trim() : '';
+  const institution = summary.kind === 'record' ? truncateInstitution(summary.institution) : '';
   const timeText = (isToday ? formatShortTime : formatDateTime)(modifiedAtMs, timeZone);
   return [isOpen ? 'Open now' : institution, timeText].filter((text) => text !== '').join(' · ');
 }

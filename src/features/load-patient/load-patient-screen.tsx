@@ -34,7 +34,7 @@ function NoRowsState({ status }: Pick<PatientListState, 'status'>): ReactElement
     <EmptyState
       icon="folder"
       title="No saved patients"
-      message="A case appears here once it is saved. Import opens one that another phone shared."
+      message="Saved cases appear here. Start one, or import a case from another phone."
     >
       <Button label="Patient / Basic Data" onPress={() => router.replace('/patient')} />
     </EmptyState>

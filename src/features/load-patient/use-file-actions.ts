@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { Keyboard } from 'react-native';
 
 import { useShowCalculator } from '@/features/shell/navigation';
 import { useSingleFlight } from '@/features/shell/use-single-flight';
@@ -34,6 +35,7 @@ export function useFileActions(): FileActions {
 
   function runAction(action: () => ActionResult): void {
     void runTask(async () => {
+      Keyboard.dismiss();
       setFailure(null);
       const result = await action();
       if (result === null) return;
