@@ -8,6 +8,8 @@ import { parsePatientFile } from './patient-files';
 export const READ_BATCH_SIZE = 20;
 const FILE_INFO_BATCH_SIZE = 200;
 
+export type ListedStore = Pick<PatientStore, 'listFileNames' | 'getFileInfo' | 'readFile'>;
+
 export type FileSummary =
   { kind: 'record'; id: string; institution: string } | { kind: 'unread' } | { kind: 'unreadable' };
 
@@ -44,7 +46,7 @@ function compareNewestFirst(first: PatientListEntry, second: PatientListEntry): 
   return second.modifiedAtMs - first.modifiedAtMs || (first.fileName < second.fileName ? -1 : 1);
 }
 
-export function createPatientList(patientStore: PatientStore): PatientList {
+export function createPatientList(patientStore: ListedStore): PatientList {
   const store = createStore<PatientListState>(() => ({ status: 'loading', entries: [] }));
   const readsByEntry = new WeakMap<PatientListEntry, Promise<PatientListEntry>>();
   let refreshCount = 0;
