@@ -144,7 +144,7 @@ describe('deleting a file', () => {
     expect([getOpenPatient(), patientStore.files.size]).toEqual([null, 0]);
   });
 
-  it('waits for a retry that is still writing it', async () => {
+  it('is not undone by a retry that is requested meanwhile', async () => {
     const { session, patientStore, preferences, setInstitution } = await createOpenSession();
     const { writeFile } = patientStore;
     jest
