@@ -6,6 +6,7 @@ import {
   resetExercise,
   restartCountdown,
   startExercise,
+  resumeExercise,
   undoStop,
 } from './exercise-timer';
 import { formatTimestamp } from './time';
@@ -85,6 +86,15 @@ describe('Stop', () => {
 describe('a stage', () => {
   const idleStage = buildStage('exercise', { wattLoad: 20, rap: 12 });
   const runningStage = startExercise(idleStage, START_MS);
+
+  it.each([
+    [20, [20]],
+    [40, [20, 40]],
+  ])('that is resumed at %d W has the load log %j', (wattLoad, expectedLoads) => {
+    const timer = stopTimer(runningStage.timer, START_MS + 60_000);
+    const { loadChanges } = resumeExercise({ ...runningStage, timer, wattLoad }, START_MS + 65_000);
+    expect(loadChanges.map((entry) => entry.wattLoad)).toEqual(expectedLoads);
+  });
 
   it('logs its load on Start', () => {
     const expected = [{ changedAt: formatTimestamp(START_MS), wattLoad: 20 }];

@@ -1,3 +1,4 @@
+import { appendLoadChange } from './load-log';
 import { formatTimestamp, SECOND_MS } from './time';
 import {
   getDurationSeconds,
@@ -50,6 +51,18 @@ export function undoStop(timer: Timer): Timer {
   if (timer.state !== 'stopped') return timer;
   const countdownStartedAt = timer.countdownStartedAt ?? timer.startedAt;
   return { ...timer, state: 'running', stoppedAt: null, countdownStartedAt };
+}
+
+/** Undoes Stop, and logs a load that was changed while the timer was stopped. */
+export function resumeExercise(stage: Stage, nowMs: number): Stage {
+  if (stage.timer.state !== 'stopped') return stage;
+  const { wattLoad, loadChanges } = stage;
+  const isLogged = wattLoad === null || wattLoad === loadChanges.at(-1)?.wattLoad;
+  return {
+    ...stage,
+    timer: undoStop(stage.timer),
+    loadChanges: isLogged ? loadChanges : appendLoadChange(loadChanges, wattLoad, nowMs),
+  };
 }
 
 /** Clears the timer and the load log, and keeps the load and the measurements. */

@@ -38,3 +38,8 @@ it('rounds the duration down to the second', () => {
 it('never stops before its start if the clock has moved back', () => {
   expect(stopTimer(RUNNING_TIMER, START_MS - 60_000).stoppedAt).toBe(RUNNING_TIMER.startedAt);
 });
+
+it('gives the duration as the difference of the displayed start and stop', () => {
+  const timer = stopTimer(startTimer(IDLE_TIMER, START_MS + 900), START_MS + 10_100);
+  expect(getDurationSeconds(timer)).toBe(10);
+});

@@ -55,8 +55,12 @@ export function getRemainingSeconds(timer: Timer, countdownMs: number, nowMs: nu
   return Math.ceil(getRemainingMs(timer, countdownMs, nowMs) / SECOND_MS);
 }
 
-/** Returns the seconds from start to stop, or null unless `timer` is stopped. */
-export function getDurationSeconds(timer: Timer): number | null {
-  if (timer.state !== 'stopped' || timer.stoppedAt === null) return null;
-  return getElapsedSeconds(timer.startedAt, Date.parse(timer.stoppedAt));
+/**
+ * Returns the seconds from start to stop, or null unless `timer` is stopped. Both ends are cut to
+ * the second first, so that the duration is the difference of the two displayed times.
+ */
+export function getDurationSeconds({ state, startedAt, stoppedAt }: Timer): number | null {
+  if (state !== 'stopped' || startedAt === null || stoppedAt === null) return null;
+  const getEpochSeconds = (stamp: Timestamp): number => Math.floor(Date.parse(stamp) / SECOND_MS);
+  return getEpochSeconds(stoppedAt) - getEpochSeconds(startedAt);
 }

@@ -49,7 +49,9 @@ export function FieldMessage({
   const setRowMessage = useContext(FieldRowContext);
   const fieldId = useId();
   useLayoutEffect(() => {
-    setRowMessage?.(fieldId, { message: `${label}: ${message}`, color, icon });
+    const isFieldNamed = message.toLowerCase().includes(label.toLowerCase());
+    const rowText = isFieldNamed ? message : `${label}: ${message}`;
+    setRowMessage?.(fieldId, { message: rowText, color, icon });
     return () => setRowMessage?.(fieldId, null);
   }, [setRowMessage, fieldId, label, message, color, icon]);
   return setRowMessage ? null : <InlineMessage message={message} color={color} icon={icon} />;

@@ -1,4 +1,4 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 
 import { sanitizeFileName } from '@/domain/file-name';
@@ -80,7 +80,13 @@ export async function tap(name, role = 'button') {
 /** Replaces the text of the field labelled `label`, one key at a time, and leaves the field. */
 export async function enterText(label, text, { skipBlur = false } = {}) {
   const field = screen.getByLabelText(label);
-  if (field.props.value !== '') await userEvent.clear(field);
-  if (text !== '') await userEvent.type(field, text, { skipBlur });
+  fireEvent(field, 'focus');
+  if (field.props.value !== '') fireEvent.changeText(field, '');
+  await userEvent.type(field, text, { skipBlur });
   await advanceTime(0);
+}
+
+/** Enters each text into the field with its label. */
+export async function enterValues(textsByLabel) {
+  for (const [label, text] of Object.entries(textsByLabel)) await enterText(label, String(text));
 }

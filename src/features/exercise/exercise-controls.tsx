@@ -1,7 +1,7 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { Keyboard, View } from 'react-native';
 
-import { restartCountdown, startExercise, undoStop } from '@/domain/exercise-timer';
+import { restartCountdown, resumeExercise, startExercise } from '@/domain/exercise-timer';
 import { SECOND_MS } from '@/domain/time';
 import { stopTimer } from '@/domain/timer';
 import { useStage } from '@/features/stage/use-stage';
@@ -14,7 +14,7 @@ const UNDO_WINDOW_MS = 8 * SECOND_MS;
 const MAIN_ACTIONS = {
   start: { label: 'Start', icon: 'play', transition: startExercise },
   up: { label: 'Up', icon: 'arrowUp', transition: applyToTimer(restartCountdown) },
-  undo: { label: 'Undo', icon: 'undo', transition: applyToTimer(undoStop) },
+  undo: { label: 'Undo', icon: 'undo', transition: resumeExercise },
 } as const;
 
 /**
@@ -56,7 +56,7 @@ export function ExerciseControls({ commitLoad }: { commitLoad(): void }): ReactE
       )}
       <View className="flex-[2]">
         {isStopped ? (
-          <FinishedLabel label={isUndoOffered ? 'Done' : 'Exercise finished'} />
+          <FinishedLabel label={isUndoOffered ? 'Stopped' : 'Exercise finished'} />
         ) : (
           <Button
             label="Stop"

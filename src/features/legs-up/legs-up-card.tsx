@@ -9,7 +9,7 @@ import {
   pauseLegsUp,
   resumeLegsUp,
 } from '@/domain/legs-up-timer';
-import { formatSeconds, SECOND_MS } from '@/domain/time';
+import { SECOND_MS } from '@/domain/time';
 import { IDLE_TIMER, startTimer } from '@/domain/timer';
 import { useStageTime } from '@/features/stage/use-stage';
 import { FinishedLabel } from '@/features/timer/finished-label';
@@ -20,13 +20,12 @@ import { HeroCard } from '@/ui/hero-card';
 import { useIsNarrow } from '@/ui/use-is-narrow';
 
 const COUNTDOWN_SECONDS = LEGS_UP_COUNTDOWN_MS / SECOND_MS;
-const COUNTDOWN_CAPTION = `of ${formatSeconds(COUNTDOWN_SECONDS)}`;
 
 const CAPTIONS: Record<LegsUpPhase, string> = {
   idle: 'Ready',
-  running: COUNTDOWN_CAPTION,
+  running: 'Remaining',
   paused: 'Paused',
-  finished: COUNTDOWN_CAPTION,
+  finished: 'Remaining',
 };
 
 const MAIN_ACTIONS = {

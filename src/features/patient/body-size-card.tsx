@@ -42,7 +42,7 @@ function MeasureField<Unit extends BodyUnit>(props: MeasureFieldProps<Unit>): Re
           className="w-[120px]"
         />
       </FieldRow>
-      <Text variant="caption" color="textMuted" className="-mb-2 min-h-4 pl-3">
+      <Text variant="caption" color="textMuted" className="-mb-1 min-h-4 pl-3">
         {value !== null && `= ${formatInOtherUnit(value, unit)}`}
       </Text>
     </View>

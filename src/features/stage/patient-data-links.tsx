@@ -1,9 +1,11 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { PATIENT_INPUT_NAMES } from '@/domain/fick';
+import { getVo2Source, PATIENT_INPUT_NAMES } from '@/domain/fick';
 import type { DerivedKey } from '@/domain/parameters';
+import { getAgeYears } from '@/domain/patient';
 import { getStageResults } from '@/domain/readings';
+import type { Stage } from '@/domain/types';
 import { usePickBirthDate } from '@/features/patient/use-pick-birth-date';
 import { useAppState } from '@/state/hooks';
 import { Button } from '@/ui/button';
@@ -11,17 +13,21 @@ import { TextLink } from '@/ui/text-link';
 
 import { useStage } from './use-stage';
 
-const { dob: BIRTH_DATE_NAME, ...FORM_INPUT_NAMES } = PATIENT_INPUT_NAMES;
+const { sex, weight, height } = PATIENT_INPUT_NAMES;
+const FORM_INPUT_NAMES = [sex, weight, height];
 
-function useMissingInputs(resultKey: DerivedKey): string[] {
-  return useStage((stage, patient) => getStageResults(patient, stage)[resultKey].missingInputs);
+function usesVo2Estimate(stage: Stage): boolean {
+  const vo2Source = getVo2Source(stage);
+  return vo2Source === 'estimated' || vo2Source === 'restingEstimate';
 }
 
-/** Opens the date picker directly, if the Fick output lacks the date of birth. */
+/** Opens the date picker directly, if the Fick output lacks the patient's age. */
 export function BirthDateButton(): ReactElement | null {
   const { session } = useAppState();
   const pickBirthDate = usePickBirthDate();
-  const isMissing = useMissingInputs('cardiacOutput').includes(BIRTH_DATE_NAME);
+  const isMissing = useStage(
+    (stage, patient) => getAgeYears(patient) === null && usesVo2Estimate(stage),
+  );
 
   async function setBirthDate(): Promise<void> {
     const dob = await pickBirthDate(null);
@@ -42,10 +48,10 @@ export function BirthDateButton(): ReactElement | null {
 
 /** Opens Patient / Basic Data above the Calculator, if the result lacks one of its fields. */
 export function BasicDataLink({ resultKey }: { resultKey: DerivedKey }): ReactElement | null {
-  const missingInputs = useMissingInputs(resultKey);
-  const missingNames = Object.values(FORM_INPUT_NAMES).filter((name) =>
-    missingInputs.includes(name),
+  const missingInputs = useStage(
+    (stage, patient) => getStageResults(patient, stage)[resultKey].missingInputs,
   );
+  const missingNames = FORM_INPUT_NAMES.filter((name) => missingInputs.includes(name));
   if (missingNames.length === 0) return null;
   return (
     <TextLink

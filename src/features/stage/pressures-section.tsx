@@ -94,8 +94,8 @@ export function PressuresSection(): ReactElement {
         <StageField inputKey="dpap" isCompact />
         <PressureStamp stampKey="pas" />
       </FieldRow>
-      <MeasuredMpap />
       <ConflictMessage getConflict={getPaConflict} />
+      <MeasuredMpap />
       <FieldRow>
         <StageField inputKey="pcwp" disabledCause={hasLargeVWaves ? 'from V-waves' : undefined} />
         <PressureStamp stampKey="pcwp" />

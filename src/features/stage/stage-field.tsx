@@ -1,7 +1,13 @@
 import { memo, type ReactElement, useState } from 'react';
 
 import { validateNumberInput } from '@/domain/number-input';
-import { getReadingKey, INPUT_KEYS, INPUT_PARAMETERS, type InputKey } from '@/domain/parameters';
+import {
+  getReadingKey,
+  INPUT_KEYS,
+  INPUT_PARAMETERS,
+  type InputKey,
+  type Parameter,
+} from '@/domain/parameters';
 import { getReading } from '@/domain/readings';
 import { getStageInput, setStageInput } from '@/domain/stage';
 import { TYPING_SAVE_DELAY_MS } from '@/state/session';
@@ -22,6 +28,10 @@ const FIELD_ORDER: InputKey[] = [
 
 export function getFieldOrder(inputKey: InputKey): number {
   return FIELD_ORDER.indexOf(inputKey);
+}
+
+function formatLabelWithUnit({ shortLabel, unit }: Parameter): string {
+  return unit === '%' ? `${shortLabel} ${unit}` : `${shortLabel} · ${unit}`;
 }
 
 /** The text as it was typed. It is shown for as long as the record agrees with it. */
@@ -66,7 +76,7 @@ export const StageField = memo(function StageField({
 
   return (
     <NumberField
-      label={hasUnit ? `${parameter.shortLabel} ${parameter.unit}` : parameter.shortLabel}
+      label={hasUnit ? formatLabelWithUnit(parameter) : parameter.shortLabel}
       accessibilityLabel={parameter.label}
       range={parameter}
       text={isDraftCurrent ? draft.text : String(value ?? '')}

@@ -2,10 +2,10 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 
-import { padTwoDigits } from '@/domain/time';
 import type { CalendarDate } from '@/domain/types';
 
 import type { DatePicker, DatePickerViewProps, DateRequest } from '../types';
+import { createLocalDate, formatLocalDate } from './local-date';
 
 interface PickerOptions {
   mode: 'date';
@@ -13,15 +13,6 @@ interface PickerOptions {
   value: Date;
   minimumDate: Date;
   maximumDate: Date;
-}
-
-/** A date and time without an offset is parsed as local time, which the pickers display. */
-function createLocalDate(date: CalendarDate, time: string): Date {
-  return new Date(`${date}T${time}`);
-}
-
-function formatLocalDate(date: Date): CalendarDate {
-  return `${date.getFullYear()}-${padTwoDigits(date.getMonth() + 1)}-${padTwoDigits(date.getDate())}`;
 }
 
 function createPickerOptions({ date, minimumDate, maximumDate }: DateRequest): PickerOptions {
