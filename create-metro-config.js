@@ -13,7 +13,7 @@ function createMetroConfig(projectRoot) {
   });
   return withNativeWind(config, {
     input: path.join(__dirname, 'src/ui/global.css'),
-    configPath: path.join(projectRoot, 'tailwind.config.ts'),
+    configPath: path.join(__dirname, 'tailwind.config.ts'),
     inlineRem: 16,
     disableTypeScriptGeneration: true,
   });

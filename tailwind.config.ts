@@ -19,7 +19,10 @@ function createColorVariables(palette: Record<string, string>): Record<string, s
 }
 
 const config: Config = {
-  content: { relative: true, files: ['./src/**/*.tsx', '!./src/**/*.test.tsx'] },
+  // NativeWind compiles one stylesheet for the app and for dev/, from the working directory.
+  content: { relative: true, files: ['./src/**/*.tsx', './dev/**/*.tsx', '!./**/*.test.tsx'] },
+  // With 'media', NativeWind throws in the dev server's web page. The colors still follow the system.
+  darkMode: 'class',
   presets: [require('nativewind/preset')],
   theme: {
     colors: {
