@@ -51,7 +51,11 @@ export function getRangeError(value: number, range: NumberRange): string | null 
   if (hasAtMostDecimals(value, range.decimals)) return null;
   return range.decimals === 0
     ? `Enter a whole number, ${rangeText}`
-    : `Enter ${rangeText}, up to ${range.decimals} decimals`;
+    : `Enter ${rangeText}, ${formatDecimalLimit(range)}`;
+}
+
+export function formatDecimalLimit({ decimals }: NumberRange): string {
+  return `up to ${decimals} ${decimals === 1 ? 'decimal' : 'decimals'}`;
 }
 
 export function formatRangeWithUnit(range: NumberRange): string {

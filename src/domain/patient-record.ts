@@ -1,4 +1,4 @@
-import type * as z from 'zod/mini';
+import type { z } from 'zod/v3';
 
 import { calculateRoundedBsa } from './body-size';
 import { INPUT_KEYS, INPUT_PARAMETERS } from './parameters';
@@ -36,7 +36,7 @@ function createFailure(errorMessage: string): ParseResult {
 }
 
 /** Formats as "PCWP in stage 2 must be 0–150 mmHg (whole numbers)." */
-function formatIssue({ path, message }: z.core.$ZodIssue): string {
+function formatIssue({ path, message }: z.ZodIssue): string {
   const [rootKey, stageIndex, ...stagePath] = path;
   if (rootKey === 'thresholdSet') return 'The threshold set in the file is not valid.';
   const isInStage = rootKey === 'stages' && typeof stageIndex === 'number';
@@ -48,9 +48,10 @@ function formatIssue({ path, message }: z.core.$ZodIssue): string {
   return `${fieldName}${isInStage ? ` in stage ${stageIndex + 1}` : ''} ${message}.`;
 }
 
-function getDefaultIssueMessage(issue: z.core.$ZodRawIssue): string {
-  if (issue.input === undefined) return 'is missing';
-  if (issue.code === 'invalid_value') return `must be ${issue.values.join(' or ')}`;
+function getDefaultIssueMessage(issue: z.ZodIssueOptionalMessage, value: unknown): string {
+  if (value === undefined) return 'is missing';
+  if (issue.code === 'invalid_enum_value') return `must be ${issue.options.join(' or ')}`;
+  if (issue.code === 'invalid_literal') return `must be ${issue.expected}`;
   return issue.code === 'invalid_type' ? 'has the wrong type of value' : 'has an invalid value';
 }
 
@@ -61,7 +62,9 @@ function parseJsonValue(value: unknown): ParseResult {
   if (typeof value.schemaVersion === 'number' && value.schemaVersion > SCHEMA_VERSION) {
     return createFailure('The file is from a newer version of Wedgeline. Update the app.');
   }
-  const result = patientFileSchema.safeParse(value, { error: getDefaultIssueMessage });
+  const result = patientFileSchema.safeParse(value, {
+    errorMap: (issue, { data }) => ({ message: getDefaultIssueMessage(issue, data) }),
+  });
   if (!result.success)
     return createFailure(result.error.issues.slice(0, 1).map(formatIssue).join());
 

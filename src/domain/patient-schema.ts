@@ -1,8 +1,13 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { BODY_RANGES } from './body-size';
 import { LEGS_UP_COUNTDOWN_MS } from './legs-up-timer';
-import { formatRangeWithUnit, getRangeError, type NumberRange } from './number-input';
+import {
+  formatDecimalLimit,
+  formatRangeWithUnit,
+  getRangeError,
+  type NumberRange,
+} from './number-input';
 import { INPUT_PARAMETERS, type InputKey } from './parameters';
 import {
   getPatientIdError,
@@ -18,14 +23,14 @@ import { STAGE_TYPES, type Timer } from './types';
 /* Each message completes a sentence whose subject is the name of the field. */
 
 function formatRangeRequirement(range: NumberRange): string {
-  const precisionText = range.decimals === 0 ? 'whole numbers' : `up to ${range.decimals} decimals`;
+  const precisionText = range.decimals === 0 ? 'whole numbers' : formatDecimalLimit(range);
   return `must be ${formatRangeWithUnit(range)} (${precisionText})`;
 }
 
-function createInputSchema(key: InputKey): z.ZodMiniType<number | null> {
+function createInputSchema(key: InputKey): z.ZodType<number | null> {
   const range = INPUT_PARAMETERS[key];
   const isInRange = (value: number): boolean => getRangeError(value, range) === null;
-  return z.nullable(z.number().check(z.refine(isInRange, formatRangeRequirement(range))));
+  return z.number().refine(isInRange, formatRangeRequirement(range)).nullable();
 }
 
 function hasRequiredTimestamps(timer: Timer): boolean {
@@ -45,11 +50,13 @@ function isStopAfterStart({ startedAt, stoppedAt }: Timer): boolean {
   return startedAt === null || stoppedAt === null || Date.parse(stoppedAt) >= Date.parse(startedAt);
 }
 
-const timestampSchema = z.iso.datetime({
-  offset: true,
-  error: 'must be a time written like 2027-01-11T08:12:00Z',
-});
-const stampSchema = z.nullable(timestampSchema);
+const TIMESTAMP_MESSAGE = 'must be a time written like 2027-01-11T08:12:00Z';
+
+const timestampSchema = z
+  .string()
+  .datetime({ offset: true, message: TIMESTAMP_MESSAGE })
+  .refine((timestamp) => !Number.isNaN(Date.parse(timestamp)), TIMESTAMP_MESSAGE);
+const stampSchema = timestampSchema.nullable();
 
 const timerSchema = z
   .object({
@@ -57,16 +64,14 @@ const timerSchema = z
     startedAt: stampSchema,
     stoppedAt: stampSchema,
     countdownStartedAt: stampSchema,
-    pausedRemainingMs: z.nullable(z.number().check(z.gte(0), z.lte(LEGS_UP_COUNTDOWN_MS))),
+    pausedRemainingMs: z.number().min(0).max(LEGS_UP_COUNTDOWN_MS).nullable(),
   })
-  .check(
-    z.refine(hasRequiredTimestamps, 'lacks the times that its state needs'),
-    z.refine(isStopAfterStart, 'stops before it starts'),
-  );
+  .refine(hasRequiredTimestamps, 'lacks the times that its state needs')
+  .refine(isStopAfterStart, 'stops before it starts');
 
 const stageSchema = z
   .object({
-    uid: z.string().check(z.minLength(1)),
+    uid: z.string().min(1),
     type: z.enum(STAGE_TYPES),
     label: z.string(),
     vitals: z.object({
@@ -78,7 +83,7 @@ const stageSchema = z
     rap: createInputSchema('rap'),
     spap: createInputSchema('spap'),
     dpap: createInputSchema('dpap'),
-    mpapMeasured: z._default(createInputSchema('mpapMeasured'), null),
+    mpapMeasured: createInputSchema('mpapMeasured').default(null),
     pcwp: createInputSchema('pcwp'),
     vHigh: createInputSchema('vHigh'),
     vLow: createInputSchema('vLow'),
@@ -93,40 +98,38 @@ const stageSchema = z
       paO2: createInputSchema('paO2'),
       pvO2: createInputSchema('pvO2'),
       hrFick: createInputSchema('hrFick'),
-      vo2Measured: z._default(createInputSchema('vo2Measured'), null),
-      isRestingVo2Allowed: z._default(z.boolean(), false),
+      vo2Measured: createInputSchema('vo2Measured').default(null),
+      isRestingVo2Allowed: z.boolean().default(false),
     }),
     timer: timerSchema,
     wattLoad: createInputSchema('wattLoad'),
-    loadChanges: z._default(
-      z.array(z.object({ changedAt: timestampSchema, wattLoad: createInputSchema('wattLoad') })),
-      [],
-    ),
+    loadChanges: z
+      .array(z.object({ changedAt: timestampSchema, wattLoad: createInputSchema('wattLoad') }))
+      .default([]),
   })
-  .check(
-    z.refine((stage) => stage.type === 'legsUp' || stage.timer.state !== 'paused', {
-      path: ['timer'],
-      error: 'can be paused only in a Legs Up stage',
-    }),
-  );
+  .refine((stage) => stage.type === 'legsUp' || stage.timer.state !== 'paused', {
+    path: ['timer'],
+    message: 'can be paused only in a Legs Up stage',
+  });
 
-const stagesSchema = z.array(stageSchema).check(
-  z.minLength(1, 'is empty'),
-  z.maxLength(MAX_STAGE_COUNT, `has more than ${MAX_STAGE_COUNT} stages`),
-  z.refine(
+const stagesSchema = z
+  .array(stageSchema)
+  .min(1, 'is empty')
+  .max(MAX_STAGE_COUNT, `has more than ${MAX_STAGE_COUNT} stages`)
+  .refine(
     (stages) => new Set(stages.map((stage) => stage.uid)).size === stages.length,
     'has two stages with the same uid',
-  ),
-);
+  );
 
-const idSchema = z.string().check(
-  z.trim(),
-  z.refine((id) => getPatientIdError(id) === null, `must have 1–${MAX_ID_LENGTH} characters`),
-);
+const idSchema = z
+  .string()
+  .trim()
+  .refine((id) => getPatientIdError(id) === null, `must have 1–${MAX_ID_LENGTH} characters`);
 
-const birthDateSchema = z.iso
+const birthDateSchema = z
+  .string()
   .date('must be a real date, written like 1954-03-15')
-  .check(z.refine((date) => date >= MIN_BIRTH_DATE, 'is before 1900'));
+  .refine((date) => date >= MIN_BIRTH_DATE, 'is before 1900');
 
 /** Record format version 1. Unknown keys and `bsa` are dropped. */
 export const patientFileSchema = z
@@ -134,30 +137,28 @@ export const patientFileSchema = z
     schemaVersion: z.literal(SCHEMA_VERSION),
     id: idSchema,
     institution: z.string(),
-    dob: z.nullable(birthDateSchema),
-    sex: z.nullable(z.enum(['male', 'female'])),
-    weightValue: z.nullable(z.number()),
+    dob: birthDateSchema.nullable(),
+    sex: z.enum(['male', 'female']).nullable(),
+    weightValue: z.number().nullable(),
     weightUnit: z.enum(['kg', 'lb']),
-    heightValue: z.nullable(z.number()),
+    heightValue: z.number().nullable(),
     heightUnit: z.enum(['cm', 'in']),
     onTableAt: stampSchema,
-    createdAt: z.optional(timestampSchema),
+    createdAt: timestampSchema.optional(),
     updatedAt: timestampSchema,
-    timeZone: z.optional(z.string().check(z.refine(isTimeZoneValid, 'is not a known time zone'))),
+    timeZone: z.string().refine(isTimeZoneValid, 'is not a known time zone').optional(),
     thresholdSetId: z.string(),
-    thresholdSet: z._default(z.nullable(thresholdSetSchema), null),
+    thresholdSet: thresholdSetSchema.nullable().default(null),
     stages: stagesSchema,
   })
-  .check(
-    z.superRefine((file, context) => {
-      const bodySizeFields = [
-        { key: 'weightValue', value: file.weightValue, range: BODY_RANGES[file.weightUnit] },
-        { key: 'heightValue', value: file.heightValue, range: BODY_RANGES[file.heightUnit] },
-      ];
-      for (const { key, value, range } of bodySizeFields) {
-        if (value !== null && getRangeError(value, range) !== null) {
-          context.addIssue({ code: 'custom', path: [key], message: formatRangeRequirement(range) });
-        }
+  .superRefine((file, context) => {
+    const bodySizeFields = [
+      { key: 'weightValue', value: file.weightValue, range: BODY_RANGES[file.weightUnit] },
+      { key: 'heightValue', value: file.heightValue, range: BODY_RANGES[file.heightUnit] },
+    ];
+    for (const { key, value, range } of bodySizeFields) {
+      if (value !== null && getRangeError(value, range) !== null) {
+        context.addIssue({ code: 'custom', path: [key], message: formatRangeRequirement(range) });
       }
-    }),
-  );
+    }
+  });

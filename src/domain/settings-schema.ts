@@ -1,7 +1,7 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { MAX_CLOCK_OFFSET_MS } from './clock-offset';
-import { READING_KEYS } from './parameters';
+import { READING_KEYS, type ReadingKey } from './parameters';
 import { DEFAULT_THRESHOLD_SET } from './preinstalled-sets';
 import { getRuleError } from './threshold-rules';
 import { RULE_KINDS, type Settings, STAGE_TYPES, type ThresholdSet } from './types';
@@ -14,30 +14,30 @@ export const DEFAULT_SETTINGS: Settings = {
 
 const ruleSchema = z
   .object({
-    parameter: z.enum(READING_KEYS),
+    parameter: z.enum(READING_KEYS as [ReadingKey, ...ReadingKey[]]),
     kind: z.enum(RULE_KINDS),
-    min: z.nullable(z.number()),
-    max: z.nullable(z.number()),
+    min: z.number().finite().nullable(),
+    max: z.number().finite().nullable(),
     stageTypes: z.array(z.enum(STAGE_TYPES)),
   })
-  .check(z.refine((rule) => getRuleError(rule) === null, 'is not a complete rule'));
+  .refine((rule) => getRuleError(rule) === null, 'is not a complete rule');
 
-export const thresholdSetSchema: z.ZodMiniType<ThresholdSet> = z.object({
-  id: z.string().check(z.minLength(1)),
-  name: z.string().check(z.minLength(1)),
+export const thresholdSetSchema: z.ZodType<ThresholdSet> = z.object({
+  id: z.string().min(1),
+  name: z.string().min(1),
   studyParams: z.string(),
   rules: z.array(ruleSchema),
 });
 
-export const thresholdSetsSchema = z.array(thresholdSetSchema).check(
-  z.minLength(1),
-  z.refine((sets) => new Set(sets.map(({ id }) => id)).size === sets.length, 'has a duplicate id'),
-);
+export const thresholdSetsSchema = z
+  .array(thresholdSetSchema)
+  .min(1)
+  .refine((sets) => new Set(sets.map(({ id }) => id)).size === sets.length, 'has a duplicate id');
 
-export const settingsSchema: z.ZodMiniType<Settings> = z.object({
-  clockOffsetMs: z.number().check(z.gte(-MAX_CLOCK_OFFSET_MS), z.lte(MAX_CLOCK_OFFSET_MS)),
+export const settingsSchema: z.ZodType<Settings> = z.object({
+  clockOffsetMs: z.number().min(-MAX_CLOCK_OFFSET_MS).max(MAX_CLOCK_OFFSET_MS),
   disclaimerAccepted: z.boolean(),
   activeThresholdSetId: z.string(),
 });
 
-export const openFileNameSchema = z.nullable(z.string());
+export const openFileNameSchema = z.string().nullable();

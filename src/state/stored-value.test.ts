@@ -1,5 +1,5 @@
 import { createFakeSettingsStore } from '@test/fakes/fake-settings-store';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { createStoredValue } from './stored-value';
 

@@ -1,4 +1,4 @@
-import type * as z from 'zod/mini';
+import type { z } from 'zod/v3';
 
 import type { Services } from '@/services/types';
 
@@ -17,7 +17,7 @@ export interface StoredValue<Value> {
 export function createStoredValue<Value>(
   { settingsStore, clock }: Pick<Services, 'settingsStore' | 'clock'>,
   key: string,
-  schema: z.ZodMiniType<Value>,
+  schema: z.ZodType<Value>,
 ): StoredValue<Value> {
   let isBackupRequired = false;
 

@@ -35,9 +35,7 @@ export function ListRow({
     >
       <IconBox name={icon} isWarning={isWarning} />
       <View className="flex-1">
-        <Text variant="heading" numberOfLines={3}>
-          {title}
-        </Text>
+        <Text variant="heading">{title}</Text>
         <Text variant="meta" color="textMuted" numberOfLines={2}>
           {subtitle}
         </Text>

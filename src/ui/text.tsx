@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { usePalette } from './palette';
@@ -9,7 +9,8 @@ export interface TextProps extends NativeTextProps {
   color?: ColorName;
 }
 
-export function Text({
+/** Memoized, so that a label is not rendered again when the value beside it changes. */
+export const Text = memo(function Text({
   variant = 'body',
   color = 'text',
   style,
@@ -23,4 +24,4 @@ export function Text({
       {...props}
     />
   );
-}
+});

@@ -1,8 +1,8 @@
-import { Stack } from 'expo-router';
+import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { usePreferences } from '@/state/hooks';
-import { usePalette } from '@/ui/palette';
+import { useIsDarkTheme, usePalette } from '@/ui/palette';
 
 const PROTECTED_ROUTES = [
   'patient',
@@ -18,15 +18,19 @@ const PROTECTED_ROUTES = [
 /** Only Home is reachable until the disclaimer is accepted. */
 export function RootStack(): ReactElement {
   const isDisclaimerAccepted = usePreferences(({ settings }) => settings.disclaimerAccepted);
-  const contentStyle = { backgroundColor: usePalette().background };
+  const { background } = usePalette();
+  const baseTheme = useIsDarkTheme() ? DarkTheme : DefaultTheme;
+  const theme = { ...baseTheme, colors: { ...baseTheme.colors, background } };
   return (
-    <Stack screenOptions={{ headerShown: false, contentStyle }}>
-      <Stack.Screen name="index" />
-      <Stack.Protected guard={isDisclaimerAccepted}>
-        {PROTECTED_ROUTES.map((name) => (
-          <Stack.Screen key={name} name={name} />
-        ))}
-      </Stack.Protected>
-    </Stack>
+    <ThemeProvider value={theme}>
+      <Stack screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="index" />
+        <Stack.Protected guard={isDisclaimerAccepted}>
+          {PROTECTED_ROUTES.map((name) => (
+            <Stack.Screen key={name} name={name} />
+          ))}
+        </Stack.Protected>
+      </Stack>
+    </ThemeProvider>
   );
 }
