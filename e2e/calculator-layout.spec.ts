@@ -1,4 +1,4 @@
-import { buildPatient, buildStage } from '@test/support/builders';
+import { buildPatient, buildStage, START_MS } from '@test/support/builders';
 
 import { expect, getControl, getField, openApp, tap, test } from './support/app';
 import { openStage } from './support/calculator';
@@ -39,4 +39,17 @@ test('the timer chip scrolls back to the timer', async ({ page }) => {
   await getControl(page, 'Rename stage').scrollIntoViewIfNeeded();
   await getControl(page, /^Show timer/).click();
   await expect(page.getByRole('timer')).toBeInViewport({ ratio: 1 });
+});
+
+test('a double tap that opens a sheet does not dismiss it', async ({ page }) => {
+  const stages = [buildStage('exercise', { wattLoad: 20, rap: 15 })];
+  await openApp(page, { route: '/calculator', patient: buildPatient({ stages }) });
+  const { x, y } = await getControl(page, '+5 W').boundingBox();
+  await page.clock.pauseAt(START_MS + 5 * 60_000);
+  await page.mouse.click(x + 20, y + 20);
+  await page.clock.runFor(250);
+  await page.mouse.click(x + 20, y + 20);
+  await page.clock.resume();
+  await tap(page, 'These values are for 25 W');
+  await expect(getField(page, 'Watt load')).toHaveValue('25');
 });

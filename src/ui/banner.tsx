@@ -27,6 +27,7 @@ export function Banner({ message, title, tone = 'info', icon, action }: BannerPr
   const { className, color, accent, icon: toneIcon } = TONES[tone];
   return (
     <View
+      collapsable={false}
       role={tone === 'warning' ? 'alert' : undefined}
       aria-live={tone === 'warning' ? 'polite' : undefined}
       className={`flex-row items-center gap-2.5 rounded-field px-3 ${className}`}

@@ -7,7 +7,7 @@ import { Text } from './text';
 import type { ColorName } from './tokens';
 import { Touchable } from './touchable';
 
-export const BUTTON_COLORS = {
+const BUTTON_COLORS = {
   primary: { background: 'primary', content: 'onPrimary' },
   secondary: { background: 'primaryBackground', content: 'primary' },
   // Red is reserved for threshold flags.

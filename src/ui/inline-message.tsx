@@ -11,14 +11,18 @@ export interface InlineMessageProps {
   icon?: IconName | null;
 }
 
-/** One short line with an icon. By default it is the message of a refused input. */
+/** One short line with an icon. By default it is the message of a refused input, and is announced. */
 export function InlineMessage({
   message,
   color = 'warning',
   icon = 'info',
 }: InlineMessageProps): ReactElement {
   return (
-    <View aria-live="polite" className="max-w-full flex-row gap-1">
+    <View
+      collapsable={false}
+      aria-live={color === 'warning' ? 'polite' : undefined}
+      className="max-w-full flex-row gap-1"
+    >
       {icon && (
         <View className="pt-px">
           <Icon name={icon} color={color} size={14} />

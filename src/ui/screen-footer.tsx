@@ -14,6 +14,7 @@ function useIsKeyboardVisible(): boolean {
     const subscriptions = [
       Keyboard.addListener('keyboardWillShow', () => setIsVisible(true)),
       Keyboard.addListener('keyboardDidShow', () => setIsVisible(true)),
+      Keyboard.addListener('keyboardWillHide', () => setIsVisible(false)),
       Keyboard.addListener('keyboardDidHide', () => {
         setIsVisible(false);
         // Android's back button hides the keyboard and leaves the field focused.

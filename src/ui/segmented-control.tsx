@@ -16,6 +16,7 @@ interface SegmentedControlProps<Value extends string> {
   value: Value | null;
   onChange(value: Value): void;
   isDisabled?: boolean;
+  /** Inside a row it must set a width: Yoga otherwise gives the control the whole row. */
   className?: string;
 }
 
@@ -29,6 +30,7 @@ export function SegmentedControl<Value extends string>({
 }: SegmentedControlProps<Value>): ReactElement {
   return (
     <View
+      collapsable={false}
       role="radiogroup"
       aria-label={accessibilityLabel}
       className={`min-h-field flex-row rounded-field border border-border bg-surfaceAlt p-[3px] ${className}`}

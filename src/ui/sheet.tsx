@@ -3,22 +3,34 @@ import BottomSheet, {
   type BottomSheetBackdropProps,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import { type PropsWithChildren, type ReactElement, useEffect, useRef } from 'react';
+import { type PropsWithChildren, type ReactElement, useEffect, useRef, useState } from 'react';
 import { BackHandler, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from './icon-button';
 import { usePalette } from './palette';
 import { Text } from './text';
-import { radii, sizes } from './tokens';
+import { DOUBLE_TAP_MS, radii, sizes } from './tokens';
 
 export const SHEET_ANIMATION_MS = 200;
 const ANIMATION_CONFIG = { duration: SHEET_ANIMATION_MS };
 
+/** True just after mounting, when a touch is the rest of the double tap that opened the sheet. */
+function useIsOpening(): boolean {
+  const [isOpening, setIsOpening] = useState(true);
+  useEffect(() => {
+    const timeoutId = setTimeout(() => setIsOpening(false), DOUBLE_TAP_MS);
+    return () => clearTimeout(timeoutId);
+  }, []);
+  return isOpening;
+}
+
 function Backdrop(props: BottomSheetBackdropProps): ReactElement {
+  const isOpening = useIsOpening();
   return (
     <BottomSheetBackdrop
       {...props}
+      pressBehavior={isOpening ? 'none' : 'close'}
       appearsOnIndex={0}
       disappearsOnIndex={-1}
       accessibilityLabel="Dismiss"
@@ -49,6 +61,7 @@ interface SheetProps extends PropsWithChildren {
 /** A bottom sheet that opens when it mounts. Screens present one through `useSheets`. */
 export function Sheet({ title, isClosing, onDismiss, children }: SheetProps): ReactElement {
   const sheetRef = useRef<BottomSheet>(null);
+  const isOpening = useIsOpening();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
 
@@ -65,7 +78,8 @@ export function Sheet({ title, isClosing, onDismiss, children }: SheetProps): Re
     <View
       role="dialog"
       aria-label={title}
-      aria-modal={!isClosing}
+      collapsable={false}
+      accessibilityViewIsModal={!isClosing}
       aria-hidden={isClosing}
       onAccessibilityEscape={onDismiss}
       style={StyleSheet.absoluteFill}
@@ -104,6 +118,7 @@ export function Sheet({ title, isClosing, onDismiss, children }: SheetProps): Re
           </View>
         </BottomSheetScrollView>
       </BottomSheet>
+      {isOpening && <View collapsable={false} style={StyleSheet.absoluteFill} />}
     </View>
   );
 }

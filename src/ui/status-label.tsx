@@ -1,13 +1,27 @@
 import type { ReactElement } from 'react';
 
-import { type Evaluation, formatEvaluation } from '@/domain/threshold-rules';
+import {
+  type Evaluation,
+  formatEvaluation,
+  formatUnevaluatedLimit,
+} from '@/domain/threshold-rules';
 
 import { InlineMessage } from './inline-message';
 import { STATUS_STYLES } from './status-style';
 
+interface StatusLabelProps {
+  evaluation: Evaluation;
+  /** Also states the limit of a rule that could not be applied. */
+  isDetailed?: boolean;
+}
+
 /** The status in words with its limit. It renders nothing for a value that is not evaluated. */
-export function StatusLabel({ evaluation }: { evaluation: Evaluation }): ReactElement | null {
-  const message = formatEvaluation(evaluation);
+export function StatusLabel({
+  evaluation,
+  isDetailed = false,
+}: StatusLabelProps): ReactElement | null {
+  const message =
+    formatEvaluation(evaluation) ?? (isDetailed ? formatUnevaluatedLimit(evaluation) : null);
   const { label, icon } = STATUS_STYLES[evaluation.status];
   return message === null ? null : <InlineMessage message={message} color={label} icon={icon} />;
 }

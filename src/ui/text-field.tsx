@@ -82,7 +82,8 @@ export function TextField({
   const inputStyle = {
     fontFamily,
     fontSize,
-    minHeight: inputOptions.multiline ? 2 * sizes.field : sizes.field,
+    // A fixed height spares measuring the text on each keystroke.
+    ...(inputOptions.multiline ? { minHeight: 2 * sizes.field } : { height: sizes.field }),
     paddingHorizontal: (isCompact ? 11 : 13) - borderWidth,
     paddingVertical: inputOptions.multiline ? 13 - borderWidth : 0,
     borderWidth,

@@ -102,6 +102,9 @@ export const shadows = {
   hero: '0px 4px 12px rgba(17, 26, 51, 0.14)',
 } as const;
 
+/** A tap this soon after another is the second half of a double tap. */
+export const DOUBLE_TAP_MS = 400;
+
 export const MAX_FONT_SCALE = 1.3;
 
 /** The mark: a pressure trace that falls from a PA wave to a wedge wave, in a 40 × 40 box. */

@@ -37,7 +37,7 @@ export function ValueTile({
       <Text variant="label" color={statusStyle.label}>
         {label}
       </Text>
-      <Text variant="figureLarge" color={statusStyle.value} numberOfLines={1} adjustsFontSizeToFit>
+      <Text variant="figureLarge" color={statusStyle.value}>
         {text}
       </Text>
       <Text variant="caption" color={statusStyle.label}>
