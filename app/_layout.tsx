@@ -1,4 +1,2 @@
 export { ErrorScreen as ErrorBoundary } from '@/features/shell/error-screen';
 export { RootStack as default } from '@/features/shell/root-stack';
-
-export const unstable_settings = { anchor: 'index' };

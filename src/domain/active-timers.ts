@@ -1,6 +1,6 @@
 import { EXERCISE_COUNTDOWN_MS } from './exercise-timer';
-import { getLegsUpPhase, LEGS_UP_COUNTDOWN_MS } from './legs-up-timer';
-import { getRemainingMs } from './timer';
+import { getLegsUpPhase, LEGS_UP_COUNTDOWN_MS, stopFinishedLegsUp } from './legs-up-timer';
+import { applyToTimer, getRemainingMs } from './timer';
 import type { Stage, StageType } from './types';
 
 const COUNTDOWN_MS: Partial<Record<StageType, number>> = {
@@ -30,5 +30,22 @@ export function hasCountdownEndedBetween(stage: Stage, fromMs: number, toMs: num
     countdownMs !== undefined &&
     getRemainingMs(stage.timer, countdownMs, fromMs) > 0 &&
     getRemainingMs(stage.timer, countdownMs, toMs) === 0
+  );
+}
+
+export function stopIfFinished(stage: Stage, nowMs: number): Stage {
+  return stage.type === 'legsUp' ? applyToTimer(stopFinishedLegsUp)(stage, nowMs) : stage;
+}
+
+/** Returns true if both lists have the same timers and loads, in the same order. */
+export function haveSameTimers(first: readonly Stage[], second: readonly Stage[]): boolean {
+  return (
+    first.length === second.length &&
+    first.every(
+      ({ uid, timer, wattLoad }, index) =>
+        uid === second[index]?.uid &&
+        timer === second[index].timer &&
+        wattLoad === second[index].wattLoad,
+    )
   );
 }

@@ -44,6 +44,11 @@ export function getVo2Source({ type, coMethod, fick }: Stage): Vo2Source | null 
   return fick.isRestingVo2Allowed ? 'restingEstimate' : null;
 }
 
+export function usesVo2Estimate(stage: Stage): boolean {
+  const vo2Source = getVo2Source(stage);
+  return vo2Source === 'estimated' || vo2Source === 'restingEstimate';
+}
+
 /** Wraps `bsa` in a result that names the missing ones of weight and height. */
 export function requireBsa(size: BodySize, bsa: number | undefined): Result {
   const missingInputs = [

@@ -73,3 +73,8 @@ describe('the load is questioned', () => {
     expect(isLoadUnconfirmed(stage)).toBe(false);
   });
 });
+
+it('amends the Start entry with a load that was committed in the same tap', () => {
+  const stage = runStage(20, [[-0.001, 40]]);
+  expect(getLoadLogRows(stage)).toEqual([{ offsetSeconds: 0, wattLoad: 40 }]);
+});

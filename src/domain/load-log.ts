@@ -14,10 +14,13 @@ export interface LoadLogRow {
   wattLoad: number;
 }
 
-/** After the device clock has moved back, the age of `entry` is unknown, so it is preserved. */
+/**
+ * After the device clock has moved back, the age of `entry` is unknown, so it is preserved. One tap
+ * that both ends typing and starts the timer gives an age just below zero.
+ */
 function isAmendable(entry: LoadChange, nowMs: number): boolean {
   const ageMs = nowMs - Date.parse(entry.changedAt);
-  return ageMs >= 0 && ageMs <= AMEND_WINDOW_MS;
+  return ageMs >= -SECOND_MS && ageMs <= AMEND_WINDOW_MS;
 }
 
 export function appendLoadChange(

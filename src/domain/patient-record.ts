@@ -12,6 +12,7 @@ export type ParseResult = { ok: true; patient: Patient } | { ok: false; errorMes
 export const MAX_RECORD_BYTES = 1024 * 1024;
 export const UNREADABLE_FILE_TITLE = 'File could not be read';
 export const OVERSIZED_FILE_MESSAGE = 'The file is larger than 1 MB.';
+const NOT_A_RECORD_MESSAGE = 'The file is not a patient record.';
 
 const FIELD_NAMES: Record<string, string> = {
   ...Object.fromEntries(INPUT_KEYS.map((key) => [key, INPUT_PARAMETERS[key].label])),
@@ -57,7 +58,7 @@ function getDefaultIssueMessage(issue: z.ZodIssueOptionalMessage, value: unknown
 
 function parseJsonValue(value: unknown): ParseResult {
   if (typeof value !== 'object' || value === null || !('schemaVersion' in value)) {
-    return createFailure('The file is not a patient record.');
+    return createFailure(NOT_A_RECORD_MESSAGE);
   }
   if (typeof value.schemaVersion === 'number' && value.schemaVersion > SCHEMA_VERSION) {
     return createFailure('The file is from a newer version of Wedgeline. Update the app.');
@@ -65,8 +66,10 @@ function parseJsonValue(value: unknown): ParseResult {
   const result = patientFileSchema.safeParse(value, {
     errorMap: (issue, { data }) => ({ message: getDefaultIssueMessage(issue, data) }),
   });
-  if (!result.success)
-    return createFailure(result.error.issues.slice(0, 1).map(formatIssue).join());
+  if (!result.success) {
+    const [firstMessage = NOT_A_RECORD_MESSAGE] = result.error.issues.map(formatIssue);
+    return createFailure(firstMessage);
+  }
 
   const file = result.data;
   const createdAt = file.createdAt ?? file.updatedAt;

@@ -78,12 +78,23 @@ export function isRecentCase(patient: Patient, deviceEpochMs: number): boolean {
   return deviceEpochMs - Date.parse(patient.updatedAt) <= RECENT_CASE_MS;
 }
 
+/** Unlike `isRecentCase`, this does not change when the record is edited. */
+export function isEarlierProcedure(patient: ProcedureTimes, nowMs: number): boolean {
+  return nowMs - Date.parse(patient.onTableAt ?? patient.createdAt) > RECENT_CASE_MS;
+}
+
 export function applyThresholdSet(patient: Patient, thresholdSet: ThresholdSet): Patient {
   return { ...patient, thresholdSetId: thresholdSet.id, thresholdSet };
 }
 
 export function findStage(patient: Patient, stageUid: string): Stage | undefined {
   return patient.stages.find((stage) => stage.uid === stageUid);
+}
+
+/** Returns the stage after `stage`, or else the one before it. */
+export function findAdjacentStage({ stages }: Patient, stage: Stage): Stage | undefined {
+  const index = stages.indexOf(stage);
+  return stages[index + 1] ?? stages[index - 1];
 }
 
 /** Returns `patient` itself if `update` changes no stage. */

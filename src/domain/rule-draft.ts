@@ -58,8 +58,9 @@ export function setRuleParameter(draft: RuleDraft, parameter: ReadingKey): RuleD
 }
 
 export function toggleRuleStageType(draft: RuleDraft, toggledType: StageType): RuleDraft {
-  const stageTypes = STAGE_TYPES.filter(
-    (type) => draft.stageTypes.includes(type) !== (type === toggledType),
-  );
+  const selectedTypes = new Set(draft.stageTypes);
+  if (selectedTypes.has(toggledType)) selectedTypes.delete(toggledType);
+  else selectedTypes.add(toggledType);
+  const stageTypes = STAGE_TYPES.filter((type) => selectedTypes.has(type));
   return { ...draft, stageTypes };
 }

@@ -10,7 +10,7 @@ export interface Evaluation {
   limitText: string | null;
 }
 
-export const STATUS_WORDS = { within: 'Within', flagged: 'Flagged' } as const;
+const STATUS_WORDS = { within: 'Within', flagged: 'Flagged' } as const;
 
 export type BoundName = 'min' | 'max';
 
@@ -99,4 +99,11 @@ export function formatEvaluation({ status, limitText }: Evaluation): string | nu
   if (status === 'notEvaluated') return null;
   const separator = status === 'flagged' ? ', limit ' : ' ';
   return `${STATUS_WORDS[status]}${separator}${limitText}`;
+}
+
+/** Formats the limit of a rule that could not be applied. Returns null in any other case. */
+export function formatUnevaluatedLimit({ status, limitText }: Evaluation): string | null {
+  return status === 'notEvaluated' && limitText !== null
+    ? `Not evaluated, limit ${limitText}`
+    : null;
 }

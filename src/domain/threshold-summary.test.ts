@@ -7,11 +7,9 @@ const EXERCISE_RULE = { ...PCWP_RULE, stageTypes: ['exercise'] };
 
 function summarizeCase(rules, stages) {
   const thresholdSet = { id: 'test', name: 'Test', studyParams: '', rules };
-  return getThresholdSummary(buildPatient({ thresholdSet, stages })).map(({ title, reading }) => [
-    title,
-    reading.text,
-    reading.status,
-  ]);
+  return getThresholdSummary(buildPatient({ thresholdSet, stages })).map(
+    ({ stageTitle, reading }) => [`${stageTitle} ${reading.label}`, reading.text, reading.status],
+  );
 }
 
 it('gives a rule for every stage one row per stage type of the case, from its first stage', () => {

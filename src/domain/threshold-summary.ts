@@ -4,8 +4,7 @@ import { createStage, getStageTitle, hasPressures } from './stage';
 import { type Patient, type Stage, STAGE_TYPES, type StageType, type ThresholdRule } from './types';
 
 export interface ThresholdSummaryRow {
-  /** The stage and the parameter, such as "Exercise 40 W PVR". */
-  title: string;
+  stageTitle: string;
   reading: Reading;
 }
 
@@ -33,7 +32,7 @@ export function getThresholdSummary(patient: Patient): ThresholdSummaryRow[] {
     getRuleStageTypes(patient, rule).map((stageType) => {
       const stage = findSummaryStage(patient, stageType) ?? createStage('', stageType);
       const reading = getReading(patient, stage, rule.parameter, [rule]);
-      return { title: `${getStageTitle(stage)} ${reading.label}`, reading };
+      return { stageTitle: getStageTitle(stage), reading };
     }),
   );
 }

@@ -56,7 +56,8 @@ export function isTimeZoneValid(timeZone: string): boolean {
     getFormatter(timeZone);
     return true;
   } catch {
-    return false;
+    // Hermes on iOS accepts an alias such as US/Pacific only after reporting it as the device's.
+    return timeZone === getDeviceTimeZone();
   }
 }
 

@@ -1,5 +1,5 @@
 import { formatTimestamp, SECOND_MS } from './time';
-import type { Timer, Timestamp } from './types';
+import type { Stage, Timer, Timestamp } from './types';
 
 export const IDLE_TIMER: Timer = {
   state: 'idle',
@@ -8,6 +8,16 @@ export const IDLE_TIMER: Timer = {
   countdownStartedAt: null,
   pausedRemainingMs: null,
 };
+
+export type StageTransition = (stage: Stage, nowMs: number) => Stage;
+
+/** Lifts a timer transition to its stage. An unchanged timer leaves the stage identical. */
+export function applyToTimer(transition: (timer: Timer, nowMs: number) => Timer): StageTransition {
+  return (stage, nowMs) => {
+    const timer = transition(stage.timer, nowMs);
+    return timer === stage.timer ? stage : { ...stage, timer };
+  };
+}
 
 /** Starts an idle timer. Any other timer is returned unchanged. */
 export function startTimer(timer: Timer, nowMs: number): Timer {

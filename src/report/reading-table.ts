@@ -1,7 +1,12 @@
 import { PARAMETERS } from '@/domain/parameters';
 import { formatReading, type Reading } from '@/domain/readings';
 import { MISSING_VALUE_TEXT } from '@/domain/rounding';
-import { type Evaluation, formatEvaluation, type Status } from '@/domain/threshold-rules';
+import {
+  type Evaluation,
+  formatEvaluation,
+  formatUnevaluatedLimit,
+  type Status,
+} from '@/domain/threshold-rules';
 import type { Patient } from '@/domain/types';
 
 import { type Content, joinContents, markup, type Markup } from './markup';
@@ -19,10 +24,8 @@ const STATUS_ICON_PATHS: Record<Exclude<Status, 'notEvaluated'>, string> = {
 };
 
 function renderStatus(evaluation: Evaluation): Content {
-  const { status, limitText } = evaluation;
-  if (status === 'notEvaluated') {
-    return limitText === null ? MISSING_VALUE_TEXT : `Not evaluated, limit ${limitText}`;
-  }
+  const { status } = evaluation;
+  if (status === 'notEvaluated') return formatUnevaluatedLimit(evaluation) ?? MISSING_VALUE_TEXT;
   return markup`<svg width="12" height="16" aria-hidden="true"><path d="${STATUS_ICON_PATHS[status]}" fill="none" stroke="currentColor" stroke-width="1.4" stroke-linecap="round" stroke-linejoin="round"/></svg>${formatEvaluation(evaluation)}`;
 }
 

@@ -6,9 +6,7 @@ import { isolateText, joinContents, type Markup } from './markup';
 import { renderReadingRow, renderTableSections } from './reading-table';
 import { renderStageTitle } from './stage-title';
 
-/** Only the stage's part of `title` is the user's text, so only that part is isolated. */
-function renderSummaryRow({ title, reading }: ThresholdSummaryRow): Markup {
-  const stageTitle = title.slice(0, -reading.label.length).trimEnd();
+function renderSummaryRow({ stageTitle, reading }: ThresholdSummaryRow): Markup {
   return renderReadingRow(reading, [renderStageTitle(stageTitle), ' ', reading.label]);
 }
 

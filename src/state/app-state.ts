@@ -1,3 +1,4 @@
+import { haveSameTimers } from '@/domain/active-timers';
 import { isRecentCase } from '@/domain/patient';
 import { parsePatientRecord } from '@/domain/patient-record';
 import type { AppStatus, Services } from '@/services/types';
@@ -5,8 +6,8 @@ import type { AppStatus, Services } from '@/services/types';
 import { readPatientFile } from './patient-files';
 import { createPatientList, type PatientList } from './patient-list';
 import { createPreferences, type Preferences } from './preferences';
-import { createSession, type Session } from './session';
-import { createTicker, type Ticker } from './ticker';
+import { createSession, type Session, type SessionState } from './session';
+import { createTicker, type Ticker, type TickerState } from './ticker';
 import { createTimerAlerts } from './timer-alerts';
 
 /** The services and the stores of one launch of the app. */
@@ -59,15 +60,24 @@ export function startAppState({ services, preferences, session, ticker }: AppSta
     }
   }
 
+  function handleTick({ nowMs }: TickerState): void {
+    timerAlerts.handleTick(session.store.getState().patient?.stages ?? [], nowMs);
+    session.stopFinishedTimers(nowMs);
+  }
+
+  /** Time displays follow a timer event at once. Typing leaves them to the next tick. */
+  function handleSessionChange(state: SessionState, previousState: SessionState): void {
+    const stages = state.patient?.stages ?? [];
+    if (!haveSameTimers(stages, previousState.patient?.stages ?? [])) ticker.refresh();
+  }
+
   const cleanupFunctions = [
-    ticker.store.subscribe(({ nowMs }) =>
-      timerAlerts.handleTick(session.store.getState().patient?.stages ?? [], nowMs),
-    ),
-    session.store.subscribe(ticker.refresh),
+    ticker.store.subscribe(handleTick),
+    session.store.subscribe(handleSessionChange),
     preferences.store.subscribe(ticker.refresh),
     services.appLifecycle.addStatusListener(handleStatusChange),
     ticker.stop,
-    timerAlerts.releaseScreen,
+    timerAlerts.disableKeepAwake,
   ];
   ticker.start();
   return () => cleanupFunctions.forEach((cleanUp) => cleanUp());

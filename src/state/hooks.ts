@@ -1,6 +1,6 @@
 import { createContext, useContext } from 'react';
-import { useStore } from 'zustand';
-import { useShallow } from 'zustand/react/shallow';
+import shallowEqual from 'shallowequal';
+import { useSyncExternalStoreWithSelector } from 'use-sync-external-store/with-selector';
 
 import { findStage } from '@/domain/patient';
 import { getDeviceTimeZone } from '@/domain/time';
@@ -25,23 +25,40 @@ export function useServices(): Services {
   return useAppState().services;
 }
 
+/** Runs `select` only when `getSnapshot` returns another value. */
+function useSelection<Snapshot, Value>(
+  subscribe: (listener: () => void) => () => void,
+  getSnapshot: () => Snapshot,
+  select: (snapshot: Snapshot) => Value,
+): Value {
+  return useSyncExternalStoreWithSelector(subscribe, getSnapshot, null, select, shallowEqual);
+}
+
 export function usePreferences<Value>(select: (state: PreferencesState) => Value): Value {
-  return useStore(useAppState().preferences.store, useShallow(select));
+  const { store } = useAppState().preferences;
+  return useSelection(store.subscribe, store.getState, select);
 }
 
 export function useSession<Value>(select: (state: SessionState) => Value): Value {
-  return useStore(useAppState().session.store, useShallow(select));
+  const { store } = useAppState().session;
+  return useSelection(store.subscribe, store.getState, select);
 }
 
-/** Selects from the synced time, which advances every 250 ms. */
+/** Unlike `useSession`, it does not run `select` when only the save status changes. */
+export function useOpenPatient<Value>(select: (patient: Patient | null) => Value): Value {
+  const { store } = useAppState().session;
+  return useSelection(store.subscribe, () => store.getState().patient, select);
+}
+
+/** Selects from the synced time, which advances every 250 ms and on each timer event. */
 export function useSyncedTime<Value>(select: (nowMs: number) => Value): Value {
-  const selectShallow = useShallow(select);
-  return useStore(useAppState().ticker.store, ({ nowMs }) => selectShallow(nowMs));
+  const { store } = useAppState().ticker;
+  return useSelection(store.subscribe, store.getState, ({ nowMs }) => select(nowMs));
 }
 
 /** Returns the time zone in which the open patient's times are shown. */
 export function usePatientTimeZone(): string {
-  return useSession(({ patient }) => patient?.timeZone) ?? getDeviceTimeZone();
+  return useOpenPatient((patient) => patient?.timeZone) ?? getDeviceTimeZone();
 }
 
 export function findSessionStage(state: SessionState, stageUid: string): Stage | undefined {

@@ -1,7 +1,13 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { getActiveTimerStages } from '@/domain/active-timers';
-import { applyThresholdSet, isRecentCase, updateStage } from '@/domain/patient';
+import { getActiveTimerStages, stopIfFinished } from '@/domain/active-timers';
+import {
+  applyThresholdSet,
+  isEarlierProcedure,
+  isRecentCase,
+  updateStage,
+  updateStages,
+} from '@/domain/patient';
 import { serializePatientRecord } from '@/domain/patient-record';
 import { formatTimestamp } from '@/domain/time';
 import type { BasicData, Patient, Stage } from '@/domain/types';
@@ -37,7 +43,11 @@ export interface Session {
   /** Changes the open patient. The first edit of an older case is held in `pendingEdits`. */
   editPatient(update: (patient: Patient) => Patient, saveDelayMs?: number): void;
   editStage(stageUid: string, update: (stage: Stage) => Stage, saveDelayMs?: number): void;
+  /** True for an older case whose first edit since it was opened is not yet confirmed. */
+  isConfirmationRequired(): boolean;
   resolvePendingEdits(isConfirmed: boolean): void;
+  /** Stores the end of each Legs Up countdown that has reached zero. This is not an edit. */
+  stopFinishedTimers(nowMs: number): void;
   /** Saves the form's data, and moves the record if `fileName` differs from its current file. */
   saveBasicData(basicData: BasicData, fileName: string): Promise<boolean>;
   selectStage(stageUid: string): void;
@@ -66,6 +76,7 @@ export function createSession(
    * replaced is not among them, because it still holds another case.
    */
   let ownFileNames = new Set<string>();
+  let hasEditSinceOpening = false;
 
   async function writeOpenPatient(): Promise<void> {
     const { patient, fileName } = store.getState();
@@ -94,6 +105,7 @@ export function createSession(
   ): Promise<void> {
     await writeQueue.flush();
     writeQueue.discard();
+    hasEditSinceOpening = false;
     ownFileNames = new Set(storedFileName === null ? [] : [storedFileName]);
     preferences.setOpenFileName(storedFileName);
     const stages = patient?.stages ?? [];
@@ -114,7 +126,15 @@ export function createSession(
     return applyThresholdSet(patient, namedSet ?? getActiveThresholdSet(state));
   }
 
+  function isConfirmationRequired(): boolean {
+    const { patient } = store.getState();
+    if (patient === null) return false;
+    if (!isRecentCase(patient, clock.getEpochMs())) return true;
+    return !hasEditSinceOpening && isEarlierProcedure(patient, getSyncedMs());
+  }
+
   function commitPatient(patient: Patient, saveDelayMs = 0): void {
+    hasEditSinceOpening = true;
     store.setState({ patient: { ...patient, updatedAt: formatTimestamp(clock.getEpochMs()) } });
     writeQueue.requestWrite(saveDelayMs);
   }
@@ -124,14 +144,22 @@ export function createSession(
     if (patient === null) return;
     const editedPatient = update(patient);
     if (editedPatient === patient) return;
-    if (isRecentCase(patient, clock.getEpochMs())) commitPatient(editedPatient, saveDelayMs);
+    if (!isConfirmationRequired()) commitPatient(editedPatient, saveDelayMs);
     else store.setState({ pendingEdits: [...pendingEdits, () => editPatient(update)] });
   }
 
   return {
     store,
     editPatient,
+    isConfirmationRequired,
     flush: writeQueue.flush,
+    stopFinishedTimers(nowMs) {
+      const { patient } = store.getState();
+      const nextPatient = patient && updateStages(patient, (stage) => stopIfFinished(stage, nowMs));
+      if (nextPatient === patient) return;
+      store.setState({ patient: nextPatient });
+      writeQueue.requestWrite();
+    },
     async openPatient(patient, fileName) {
       if (fileName === store.getState().fileName) return;
       await replacePatient(ensureThresholdSet(patient), fileName, fileName);

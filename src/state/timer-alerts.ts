@@ -10,22 +10,22 @@ export interface TimerAlerts {
   handleTick(stages: readonly Stage[], nowMs: number): void;
   /** Makes the next tick ignore every countdown that ended before it. */
   suspend(): void;
-  releaseScreen(): void;
+  disableKeepAwake(): void;
 }
 
 /** Keeps the screen awake while a timer is active, and signals each countdown that ends. */
 export function createTimerAlerts({ feedback, keepAwake }: Services): TimerAlerts {
   let previousTickMs: number | null = null;
-  let isScreenHeld = false;
+  let isKeepAwakeEnabled = false;
 
-  function setScreenHeld(isHeld: boolean): void {
-    if (isHeld !== isScreenHeld) keepAwake.setKeepAwake(isHeld);
-    isScreenHeld = isHeld;
+  function setKeepAwakeEnabled(isEnabled: boolean): void {
+    if (isEnabled !== isKeepAwakeEnabled) keepAwake.setKeepAwake(isEnabled);
+    isKeepAwakeEnabled = isEnabled;
   }
 
   return {
     handleTick(stages, nowMs) {
-      setScreenHeld(stages.some((stage) => isTimerActive(stage, nowMs)));
+      setKeepAwakeEnabled(stages.some((stage) => isTimerActive(stage, nowMs)));
       const fromMs = previousTickMs;
       previousTickMs = nowMs;
       if (fromMs === null || nowMs - fromMs > MAX_TICK_GAP_MS) return;
@@ -39,6 +39,6 @@ export function createTimerAlerts({ feedback, keepAwake }: Services): TimerAlert
     suspend() {
       previousTickMs = null;
     },
-    releaseScreen: () => setScreenHeld(false),
+    disableKeepAwake: () => setKeepAwakeEnabled(false),
   };
 }

@@ -4,6 +4,7 @@ import {
   advanceTime,
   enterText,
   readStoredPatient,
+  relaunchApp,
   renderApp,
   suspendApp,
   tap,
@@ -59,6 +60,14 @@ describe('stages', () => {
     expect(screen.queryByRole('button', { name: 'Rest' })).toBeNull();
   });
 
+  it('shows the next stage after a removal, not Rest', async () => {
+    await renderCalculator();
+    await tap('Legs Up', 'tab');
+    await tap('Remove stage');
+    await tap('Remove');
+    expect(screen.getByRole('tab', { name: 'Exercise' })).toBeSelected();
+  });
+
   it('renames a stage', async () => {
     await renderCalculator();
     await tap('Rename stage');
@@ -112,7 +121,25 @@ describe('autosave', () => {
 });
 
 describe('a case that was left open overnight', () => {
-  beforeEach(async () => suspendApp(await renderStage('rest'), DAY_MS));
+  let services;
+  beforeEach(async () => {
+    services = await renderStage('rest');
+    await suspendApp(services, DAY_MS);
+  });
+
+  it('keeps its date after an edit', async () => {
+    await enterText('RAP', '9');
+    await tap('Edit this case');
+    expect(screen.getByText('Earlier case, from 11 Jan 2027')).toBeVisible();
+  });
+
+  it('asks again after an edit and a relaunch', async () => {
+    await enterText('RAP', '9');
+    await tap('Edit this case');
+    await relaunchApp(services, { route: '/calculator' });
+    await enterText('PCWP', '8');
+    expect(screen.getByText('Edit the case of 11 Jan 2027?')).toBeVisible();
+  });
 
   it('shows its date', () => {
     expect(screen.getByText('Earlier case, from 11 Jan 2027')).toBeVisible();

@@ -15,8 +15,8 @@ import { STATUS_STYLES } from '@/ui/status-style';
 import { Text } from '@/ui/text';
 import { useIsNarrow } from '@/ui/use-is-narrow';
 
-const PRESSURE_KEYS = ['mpap', 'tpg'] as const;
-const FLOW_KEYS = ['cardiacIndex', 'pvr'] as const;
+const PRESSURE_RESULT_KEYS = ['mpap', 'tpg'] as const;
+const FLOW_RESULT_KEYS = ['cardiacIndex', 'pvr'] as const;
 
 function SummaryValue({ readingKey }: { readingKey: ReadingKey }): ReactElement {
   const isNarrow = useIsNarrow();
@@ -75,7 +75,7 @@ export function ResultBar(): ReactElement {
     <View className="flex-row items-center gap-1.5">
       {hasSummary && (
         <View className="flex-1">
-          <SummaryValues readingKeys={[...PRESSURE_KEYS, ...FLOW_KEYS]} />
+          <SummaryValues readingKeys={[...PRESSURE_RESULT_KEYS, ...FLOW_RESULT_KEYS]} />
         </View>
       )}
       <Button
@@ -97,6 +97,6 @@ export function KeyboardResults(): ReactElement | null {
     ({ focusedField }) => (focusedField?.order ?? 0) >= getFieldOrder('coThermo'),
   );
   return hasSummary ? (
-    <SummaryValues readingKeys={isFlowField ? FLOW_KEYS : PRESSURE_KEYS} />
+    <SummaryValues readingKeys={isFlowField ? FLOW_RESULT_KEYS : PRESSURE_RESULT_KEYS} />
   ) : null;
 }

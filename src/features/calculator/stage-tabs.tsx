@@ -5,7 +5,7 @@ import { addStage, canAddStage, STAGE_LIMIT_MESSAGE } from '@/domain/patient';
 import { STAGE_TYPE_LABELS } from '@/domain/stage';
 import { STAGE_TYPES } from '@/domain/types';
 import { useStage, useStageUid } from '@/features/stage/use-stage';
-import { useAppState } from '@/state/hooks';
+import { findSessionStage, useAppState } from '@/state/hooks';
 import { ChoicePill } from '@/ui/choice-pill';
 import { IconButton } from '@/ui/icon-button';
 import { useSheets } from '@/ui/sheets';
@@ -28,7 +28,8 @@ function AddStageButton(): ReactElement {
     if (type === null) return;
     const stageUid = services.createUid();
     session.editPatient((patient) => addStage(patient, stageUid, type));
-    session.selectStage(stageUid);
+    // An older case gets the stage only after its edit is confirmed.
+    if (findSessionStage(session.store.getState(), stageUid)) session.selectStage(stageUid);
   }
 
   return (

@@ -26,12 +26,13 @@ const RING_STYLES: Record<ExercisePhase, { caption: string; color: ColorName }> 
 };
 
 function TimeFigure({ label, text }: { label: string; text: string }): ReactElement {
+  const isNarrow = useIsNarrow();
   return (
     <View accessible role="group" aria-label={`${label} ${text}`}>
       <Text variant="label" color="onHeroMuted" className="uppercase">
         {label}
       </Text>
-      <Text variant="figure" color="onHero" numberOfLines={1} adjustsFontSizeToFit>
+      <Text variant={isNarrow ? 'figureTiny' : 'figure'} color="onHero">
         {text}
       </Text>
     </View>

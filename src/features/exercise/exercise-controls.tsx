@@ -3,10 +3,10 @@ import { Keyboard, View } from 'react-native';
 
 import { restartCountdown, resumeExercise, startExercise } from '@/domain/exercise-timer';
 import { SECOND_MS } from '@/domain/time';
-import { stopTimer } from '@/domain/timer';
+import { applyToTimer, stopTimer } from '@/domain/timer';
 import { useStage } from '@/features/stage/use-stage';
 import { FinishedLabel } from '@/features/timer/finished-label';
-import { applyToTimer, useTimerActions } from '@/features/timer/use-timer-actions';
+import { useTimerActions } from '@/features/timer/use-timer-actions';
 import { Button } from '@/ui/button';
 
 const UNDO_WINDOW_MS = 8 * SECOND_MS;

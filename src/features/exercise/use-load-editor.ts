@@ -1,4 +1,11 @@
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import {
+  useContext,
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useRef,
+  useState,
+} from 'react';
 
 import { hasValuesAtLoad, setWattLoad, splitStageAtLoad } from '@/domain/load-change';
 import { validateNumberInput } from '@/domain/number-input';
@@ -6,6 +13,7 @@ import { INPUT_PARAMETERS } from '@/domain/parameters';
 import { findStage } from '@/domain/patient';
 import { hasMeasurements, setStageInput } from '@/domain/stage';
 import type { Stage } from '@/domain/types';
+import { type CommitTypedLoad, CommitTypedLoadContext } from '@/features/stage/typed-load';
 import { useStage, useStageUid } from '@/features/stage/use-stage';
 import { getOpenPatient, useAppState } from '@/state/hooks';
 import { useSheets } from '@/ui/sheets';
@@ -19,7 +27,7 @@ export interface LoadEditor {
   text: string;
   changeText(text: string): void;
   /** Applies the typed load, if any. Refused text stays in the field and changes nothing. */
-  commitText(): void;
+  commitText: CommitTypedLoad;
   stepLoad(deltaWatts: number): void;
 }
 
@@ -60,28 +68,30 @@ export function useLoadEditor(): LoadEditor {
     }
   }
 
-  function commitText(): void {
+  async function commitText(): Promise<void> {
     const typedText = uncommittedTextRef.current;
     if (typedText === null) return;
     uncommittedTextRef.current = null;
     const { value, errorMessage } = validateNumberInput(typedText, LOAD_RANGE);
     if (value !== null) {
-      void changeLoad(value);
+      await changeLoad(value);
     } else if (errorMessage === null) {
       setDraftText(null);
       session.editStage(stageUid, clearUnusedLoad);
     }
   }
 
+  useImperativeHandle(useContext(CommitTypedLoadContext), () => commitText);
+
   // Editing also ends without a blur event: on another tab or screen, and in the background.
   const commitLatestText = useEffectEvent(commitText);
   useEffect(() => {
     const removeListener = services.appLifecycle.addStatusListener((status) => {
-      if (status === 'background') commitLatestText();
+      if (status === 'background') void commitLatestText();
     });
     return () => {
       removeListener();
-      commitLatestText();
+      void commitLatestText();
     };
   }, [services]);
 

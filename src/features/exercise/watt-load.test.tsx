@@ -135,6 +135,13 @@ describe('with measurements at 20 W', () => {
     expect(getStoredStages()).toMatchObject([{ wattLoad: 40, rap: 15 }]);
   });
 
+  it('puts a stamp taken while a load is being typed in the stage of that load', async () => {
+    await enterText('Watt load', '40', { skipBlur: true });
+    await tap('Stamp RAP');
+    await tap('Keep as Exercise 20 W');
+    expect(getStoredStages().map(({ stamps }) => stamps.rap !== null)).toEqual([false, true]);
+  });
+
   it('cancels the change when the sheet is dismissed', async () => {
     await tap('+20 W');
     await tap('Close');

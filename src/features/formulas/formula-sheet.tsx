@@ -72,14 +72,9 @@ function ResultSummary({ stageTitle, reading, vo2Source }: Explanation): ReactEl
           <Text variant="bodyStrong" color={statusStyle.label}>{` ${reading.unit}`}</Text>
         )}
       </Text>
-      <StatusLabel evaluation={reading} />
+      <StatusLabel evaluation={reading} isDetailed />
       {reading.missingCause !== null && (
         <InlineMessage message={reading.missingCause} color="text" />
-      )}
-      {reading.status === 'notEvaluated' && reading.limitText !== null && (
-        <Text variant="label" color="textMuted">
-          Not evaluated, limit {reading.limitText}
-        </Text>
       )}
     </View>
   );

@@ -1,4 +1,4 @@
-import { getVo2Source } from '@/domain/fick';
+import { usesVo2Estimate } from '@/domain/fick';
 import type { DerivedKey } from '@/domain/parameters';
 import type { Patient, Stage } from '@/domain/types';
 
@@ -16,7 +16,7 @@ type StageFormulas = Record<ExplainedKey, Formula> & Partial<Record<VariableKey,
 /** Returns the formula that gives each calculated variable, as the inputs of `stage` select it. */
 export function selectStageFormulas(patient: Patient, stage: Stage): StageFormulas {
   const isFick = stage.coMethod === 'fick';
-  const isVo2Estimated = ['estimated', 'restingEstimate'].includes(getVo2Source(stage) ?? '');
+  const isVo2Estimated = usesVo2Estimate(stage);
   return {
     weight: patient.weightUnit === 'lb' ? BODY_FORMULAS.weight : undefined,
     height: patient.heightUnit === 'in' ? BODY_FORMULAS.height : undefined,

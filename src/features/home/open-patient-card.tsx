@@ -3,11 +3,12 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { calculateRoundedBsa, formatBsa } from '@/domain/body-size';
-import { getAgeYears, getProcedureDate, isRecentCase, SEX_LABELS } from '@/domain/patient';
-import { formatCalendarDate, formatShortTime } from '@/domain/time';
+import { getAgeYears, SEX_LABELS } from '@/domain/patient';
+import { formatShortTime } from '@/domain/time';
 import type { Patient } from '@/domain/types';
+import { useEarlierCaseDate } from '@/features/patient/use-earlier-case-date';
 import { TimerChipRow } from '@/features/timer/timer-chip';
-import { useServices, useSession } from '@/state/hooks';
+import { useOpenPatient, useSession } from '@/state/hooks';
 import { Badge } from '@/ui/badge';
 import { Button } from '@/ui/button';
 import { HeroCard } from '@/ui/hero-card';
@@ -17,10 +18,21 @@ import { useIsNarrow } from '@/ui/use-is-narrow';
 /** A longer ID is set in a smaller size, so that it fits in a few lines. */
 const MAX_DISPLAY_ID_LENGTH = 18;
 
-function formatPatientSummary(patient: Patient, deviceEpochMs: number): string {
+/** The fields that the card shows. Typing in the Calculator changes none of them. */
+type PatientSummary = Omit<Patient, 'stages' | 'updatedAt'>;
+
+function selectSummary({
+  stages: _stages,
+  updatedAt: _updatedAt,
+  ...summary
+}: Patient): PatientSummary {
+  return summary;
+}
+
+function formatPatientSummary(patient: PatientSummary, earlierDateText: string | null): string {
   const ageYears = getAgeYears(patient);
   const parts = [
-    !isRecentCase(patient, deviceEpochMs) && formatCalendarDate(getProcedureDate(patient)),
+    earlierDateText,
     patient.sex && SEX_LABELS[patient.sex],
     ageYears !== null && `${ageYears} y`,
     calculateRoundedBsa(patient) && `BSA ${formatBsa(patient, 'squareRoot')} m²`,
@@ -39,14 +51,11 @@ function SaveBadge(): ReactElement {
 }
 
 export function OpenPatientCard({ isDisabled }: { isDisabled: boolean }): ReactElement {
-  const { clock } = useServices();
   const isNarrow = useIsNarrow();
-  const { patientId, summary } = useSession(({ patient }) => ({
-    patientId: patient?.id,
-    summary: patient && formatPatientSummary(patient, clock.getEpochMs()),
-  }));
-  const hasPatient = patientId !== undefined;
-  const title = patientId ?? 'No patient open';
+  const patient = useOpenPatient((openPatient) => openPatient && selectSummary(openPatient));
+  const earlierDateText = useEarlierCaseDate();
+  const hasPatient = patient !== null;
+  const title = patient?.id ?? 'No patient open';
 
   return (
     <HeroCard>
@@ -61,7 +70,9 @@ export function OpenPatientCard({ isDisabled }: { isDisabled: boolean }): ReactE
           {title}
         </Text>
         <Text variant="meta" color="onHeroMuted">
-          {summary ?? 'Start a new patient, or load a saved one.'}
+          {patient
+            ? formatPatientSummary(patient, earlierDateText)
+            : 'Start a new patient, or load a saved one.'}
         </Text>
         <TimerChipRow className="-mb-2" />
       </View>

@@ -1,8 +1,15 @@
 import { getTileText, getTimerText, renderStage } from '@test/support/calculator';
-import { enterText, enterValues, suspendApp, tap } from '@test/support/render-app';
+import {
+  enterText,
+  enterValues,
+  readStoredPatient,
+  suspendApp,
+  tap,
+} from '@test/support/render-app';
 import { screen } from '@testing-library/react-native';
 
 import { MINUTE_MS } from '@/domain/time';
+import { getDurationSeconds } from '@/domain/timer';
 
 let services;
 
@@ -32,6 +39,11 @@ describe('after Start', () => {
     await tap('Resume');
     await suspendApp(services, 30_000);
     expect(getTimerText()).toBe('Remaining 3:30');
+  });
+
+  it('is stored as stopped at 5:00 once it has finished', async () => {
+    await suspendApp(services, 20 * MINUTE_MS);
+    expect(getDurationSeconds(readStoredPatient(services).stages[0].timer)).toBe(300);
   });
 
   it('holds at 0:00 when it has finished', async () => {

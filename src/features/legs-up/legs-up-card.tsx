@@ -10,11 +10,11 @@ import {
   resumeLegsUp,
 } from '@/domain/legs-up-timer';
 import { SECOND_MS } from '@/domain/time';
-import { IDLE_TIMER, startTimer } from '@/domain/timer';
+import { applyToTimer, IDLE_TIMER, startTimer } from '@/domain/timer';
 import { useStageTime } from '@/features/stage/use-stage';
 import { FinishedLabel } from '@/features/timer/finished-label';
 import { TimerRing } from '@/features/timer/timer-ring';
-import { applyToTimer, useTimerActions } from '@/features/timer/use-timer-actions';
+import { useTimerActions } from '@/features/timer/use-timer-actions';
 import { Button } from '@/ui/button';
 import { HeroCard } from '@/ui/hero-card';
 import { useIsNarrow } from '@/ui/use-is-narrow';

@@ -88,7 +88,7 @@ async function shareFile(context: ActionContext, entry: PatientListEntry): Actio
 async function deleteFile(context: ActionContext, entry: PatientListEntry): ActionResult {
   const { appState, sheets } = context;
   const title = getEntryTitle(entry);
-  const isOpen = appState.session.store.getState().fileName === entry.fileName;
+  const isOpen = appState.session.isOpenPatientFile(entry.fileName);
   const openText = isOpen ? 'This case is open now. ' : '';
   const isConfirmed = await sheets.requestConfirmation({
     title: `Delete ${title}?`,

@@ -38,8 +38,8 @@ interface PatientRowProps {
 
 export function PatientRow({ item, timeZone, actions }: PatientRowProps): ReactElement {
   const { entry, isFirst, isLast } = item;
-  const { patientList, services } = useAppState();
-  const isOpen = useSession(({ fileName }) => fileName === entry.fileName);
+  const { patientList, services, session } = useAppState();
+  const isOpen = useSession(() => session.isOpenPatientFile(entry.fileName));
   const isUnreadable = entry.summary.kind === 'unreadable';
   const title = getEntryTitle(entry);
 

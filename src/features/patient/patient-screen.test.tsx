@@ -95,6 +95,12 @@ describe('the open patient', () => {
     expect(readStoredPatient(services).onTableAt).toBeNull();
   });
 
+  it('asks before its basic data is given to another ID', async () => {
+    await enterText('Patient ID', 'T2');
+    await tap(SAVE_LABEL);
+    expect(screen.getByText('Is T2 the same patient?')).toBeVisible();
+  });
+
   it('is left without a question when nothing changed', async () => {
     await tap('Back');
     expect(screen.getByText('Open patient')).toBeVisible();

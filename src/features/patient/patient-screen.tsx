@@ -47,7 +47,7 @@ export function PatientScreen(): ReactElement {
   const { runTask } = useSingleFlight();
 
   async function saveAndOpenCalculator(): Promise<void> {
-    if (await runTask(editor.save)) leaveWithoutQuestion(showCalculator);
+    if (await runTask(editor.saveEdits)) leaveWithoutQuestion(showCalculator);
   }
 
   const footer = (

@@ -1,3 +1,4 @@
+import { isTimerActive } from '@/domain/active-timers';
 import { getProcedureDate, MAX_ID_LENGTH } from '@/domain/patient';
 import { formatCalendarDate, formatDateTime } from '@/domain/time';
 import type { AppState } from '@/state/app-state';
@@ -11,8 +12,21 @@ export interface RecordDestination {
   fileName: string;
 }
 
-/** Saves the open patient. If that fails, resolves to the user's consent to lose the changes. */
+async function confirmTimerInterruption(appState: AppState, sheets: Sheets): Promise<boolean> {
+  const patient = getOpenPatient(appState);
+  const nowMs = appState.getSyncedMs();
+  if (!patient?.stages.some((stage) => isTimerActive(stage, nowMs))) return true;
+  return sheets.requestConfirmation({
+    title: `${patient.id} has a running timer`,
+    message:
+      'It keeps counting, but it is not shown and gives no alert while another patient is open.',
+    confirmLabel: 'Switch patient',
+  });
+}
+
+/** Saves the open patient. It asks first if a timer is active, and again if the write fails. */
 export async function confirmPatientClose(appState: AppState, sheets: Sheets): Promise<boolean> {
+  if (!(await confirmTimerInterruption(appState, sheets))) return false;
   if (await appState.session.flush()) return true;
   return sheets.requestConfirmation({
     title: `${getOpenPatient(appState)?.id} is not saved`,

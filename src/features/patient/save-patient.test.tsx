@@ -97,3 +97,14 @@ it('asks before a new patient replaces one that is not saved', async () => {
   await saveWithId('T2');
   expect(screen.getByText('T1 is not saved')).toBeVisible();
 });
+
+it('asks before a new patient replaces one whose timer is running', async () => {
+  await tap('Calculator');
+  await tap('Add stage');
+  await tap('Exercise');
+  await tap('Start');
+  await tap('Back');
+  await tap('New patient');
+  await saveWithId('T2');
+  expect(screen.getByText('T1 has a running timer')).toBeVisible();
+});

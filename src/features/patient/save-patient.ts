@@ -1,4 +1,4 @@
-import { createPatient, isRecentCase } from '@/domain/patient';
+import { createPatient } from '@/domain/patient';
 import { hasStageData } from '@/domain/stage';
 import { getDeviceTimeZone } from '@/domain/time';
 import type { BasicData, Patient } from '@/domain/types';
@@ -38,15 +38,21 @@ export async function saveNewPatient(
   return true;
 }
 
+/** Returns true if the record holds anything that could be lost or given to the wrong person. */
+function hasCaseData({ dob, weightValue, heightValue, onTableAt, stages }: Patient): boolean {
+  const basicValues = [dob, weightValue, heightValue, onTableAt];
+  return basicValues.some((value) => value !== null) || stages.some(hasStageData);
+}
+
 async function askWhyIdChanged(
   sheets: Sheets,
   patient: Patient,
   newId: string,
 ): Promise<'correction' | 'newPatient' | null> {
-  if (newId === patient.id || !patient.stages.some(hasStageData)) return 'correction';
+  if (newId === patient.id || !hasCaseData(patient)) return 'correction';
   return sheets.showChoices({
     title: `Is ${newId} the same patient?`,
-    message: `${patient.id} has measurements. Correcting the ID keeps them. A new patient starts empty, with only what you changed here, and ${patient.id} stays saved.`,
+    message: `Correcting the ID keeps all that was entered for ${patient.id}. A new patient starts empty, with only what you changed here, and ${patient.id} stays saved.`,
     choices: [
       { value: 'correction', label: 'Correct the ID', variant: 'secondary' },
       { value: 'newPatient', label: 'Start a new patient' },
@@ -61,7 +67,7 @@ export async function saveOpenPatient(
   basicData: BasicData,
   newPatientData: BasicData,
 ): Promise<boolean> {
-  const { session, services } = appState;
+  const { session } = appState;
   const { patient, fileName } = session.store.getState();
   if (patient === null || fileName === null) return false;
 
@@ -69,8 +75,8 @@ export async function saveOpenPatient(
   if (intent === null) return false;
   if (intent === 'newPatient') return saveNewPatient(appState, sheets, newPatientData);
 
-  const isRecent = isRecentCase(patient, services.clock.getEpochMs());
-  if (!isRecent && !(await confirmOlderCaseEdit(sheets, patient))) return false;
+  if (session.isConfirmationRequired() && !(await confirmOlderCaseEdit(sheets, patient)))
+    return false;
   const destination =
     basicData.id === patient.id
       ? { id: patient.id, fileName }

@@ -23,7 +23,7 @@ export interface PatientEditor {
   editForm(changes: Partial<PatientForm>): void;
   setOnTableAt(onTableAt: Timestamp | null): void;
   /** Resolves to true if the patient was accepted. */
-  save(): Promise<boolean>;
+  saveEdits(): Promise<boolean>;
 }
 
 /** A new patient keeps the site and its units, and nothing that describes the previous patient. */
@@ -60,7 +60,7 @@ export function usePatientEditor(isNewRequested: boolean): PatientEditor {
     }
   }
 
-  async function save(): Promise<boolean> {
+  async function saveEdits(): Promise<boolean> {
     Keyboard.dismiss();
     setWasSubmitted(true);
     setHasStorageError(false);
@@ -84,6 +84,6 @@ export function usePatientEditor(isNewRequested: boolean): PatientEditor {
     saveErrorMessage: hasStorageError ? STORAGE_ERROR_MESSAGE : (inputErrorMessage ?? null),
     editForm,
     setOnTableAt,
-    save,
+    saveEdits,
   };
 }

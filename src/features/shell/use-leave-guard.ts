@@ -6,7 +6,7 @@ import { useSheets } from '@/ui/sheets';
 interface LeaveGuardOptions {
   hasUnsavedEdits: boolean;
   /** Resolves to true if the edits were saved. */
-  save(): Promise<boolean>;
+  saveEdits(): Promise<boolean>;
 }
 
 /**
@@ -15,7 +15,7 @@ interface LeaveGuardOptions {
  */
 export function useLeaveGuard({
   hasUnsavedEdits,
-  save,
+  saveEdits,
 }: LeaveGuardOptions): (navigate: () => void) => void {
   const navigation = useNavigation();
   const sheets = useSheets();
@@ -31,7 +31,7 @@ export function useLeaveGuard({
         { value: 'stay', label: 'Keep editing' },
       ],
     });
-    return choice === 'save' ? save() : choice === 'discard';
+    return choice === 'save' ? saveEdits() : choice === 'discard';
   }
 
   usePreventRemove(hasUnsavedEdits, async ({ data }) => {

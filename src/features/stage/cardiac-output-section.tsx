@@ -16,7 +16,7 @@ import { StageSection } from './stage-section';
 import { formatOutputSummary } from './summaries';
 import { useEditStage, useStage } from './use-stage';
 
-const READING_KEYS = ['cardiacOutput', ...FICK_KEYS] as const;
+const SECTION_KEYS = ['cardiacOutput', ...FICK_KEYS] as const;
 const METHOD_OPTIONS = [
   { value: 'thermo', label: CO_METHOD_LABELS.thermo },
   { value: 'fick', label: CO_METHOD_LABELS.fick },
@@ -90,7 +90,7 @@ export function CardiacOutputSection(): ReactElement {
     <StageSection
       title="Cardiac output"
       formatSummary={formatOutputSummary}
-      readingKeys={READING_KEYS}
+      readingKeys={SECTION_KEYS}
     >
       <SegmentedControl
         accessibilityLabel="Cardiac output method"

@@ -2,21 +2,22 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { SLOPE_KEYS } from '@/domain/parameters';
+import type { ExplainedKey } from '@/features/formulas/stage-formulas';
 import { useIsNarrow } from '@/ui/use-is-narrow';
 
 import { BasicDataLink } from './patient-data-links';
-import { ReadingTile, type TileKey } from './reading-tile';
+import { ReadingTile } from './reading-tile';
 import { StageSection } from './stage-section';
 import { formatDerivedSummary } from './summaries';
 import { useStage } from './use-stage';
 
-const WIDE_ROWS: (readonly TileKey[])[] = [
+const WIDE_ROWS: (readonly ExplainedKey[])[] = [
   ['mpap', 'tpg', 'strokeVolume'],
   ['pcwp', 'pcwpRapGradient'],
   ['cardiacOutput', 'cardiacIndex', 'pvr'],
 ];
 
-const NARROW_ROWS: (readonly TileKey[])[] = [
+const NARROW_ROWS: (readonly ExplainedKey[])[] = [
   ['mpap', 'tpg'],
   ['pcwp', 'pcwpRapGradient'],
   ['cardiacOutput', 'cardiacIndex'],

@@ -1,11 +1,10 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { getVo2Source, PATIENT_INPUT_NAMES } from '@/domain/fick';
+import { PATIENT_INPUT_NAMES, usesVo2Estimate } from '@/domain/fick';
 import type { DerivedKey } from '@/domain/parameters';
 import { getAgeYears } from '@/domain/patient';
 import { getStageResults } from '@/domain/readings';
-import type { Stage } from '@/domain/types';
 import { usePickBirthDate } from '@/features/patient/use-pick-birth-date';
 import { useAppState } from '@/state/hooks';
 import { Button } from '@/ui/button';
@@ -15,11 +14,6 @@ import { useStage } from './use-stage';
 
 const { sex, weight, height } = PATIENT_INPUT_NAMES;
 const FORM_INPUT_NAMES = [sex, weight, height];
-
-function usesVo2Estimate(stage: Stage): boolean {
-  const vo2Source = getVo2Source(stage);
-  return vo2Source === 'estimated' || vo2Source === 'restingEstimate';
-}
 
 /** Opens the date picker directly, if the Fick output lacks the patient's age. */
 export function BirthDateButton(): ReactElement | null {
@@ -57,7 +51,7 @@ export function BasicDataLink({ resultKey }: { resultKey: DerivedKey }): ReactEl
     <TextLink
       label={`Enter ${missingNames.join(', ')}`}
       className="-my-1.5"
-      onPress={() => router.push('/patient')}
+      onPress={() => router.navigate('/patient')}
     />
   );
 }

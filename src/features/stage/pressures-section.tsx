@@ -1,8 +1,8 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useContext, useState } from 'react';
 import { View } from 'react-native';
 
 import { getPaConflict, getVWaveConflict } from '@/domain/pressures';
-import type { Stage, StampKey } from '@/domain/types';
+import type { Stage, StampKey, Timestamp } from '@/domain/types';
 import { StampButton } from '@/features/patient/stamp-button';
 import { FieldRow } from '@/ui/field-row';
 import { InlineMessage } from '@/ui/inline-message';
@@ -14,9 +14,10 @@ import { ReadingTile } from './reading-tile';
 import { StageField } from './stage-field';
 import { StageSection } from './stage-section';
 import { formatPressuresSummary } from './summaries';
+import { CommitTypedLoadContext } from './typed-load';
 import { useEditStage, useStage } from './use-stage';
 
-const READING_KEYS = ['rap', 'spap', 'dpap', 'pcwp', 'vHigh', 'vLow'] as const;
+const SECTION_KEYS = ['rap', 'spap', 'dpap', 'pcwp', 'vHigh', 'vLow'] as const;
 const STAMP_NAMES: Record<StampKey, string> = { rap: 'RAP', pas: 'PA', pcwp: 'PCWP' };
 
 function PressureStamp({ stampKey }: { stampKey: StampKey }): ReactElement {
@@ -25,15 +26,20 @@ function PressureStamp({ stampKey }: { stampKey: StampKey }): ReactElement {
     stamp: stage.stamps[stampKey],
     timeZone: patient.timeZone,
   }));
+  const commitTypedLoadRef = useContext(CommitTypedLoadContext);
+
+  async function setStamp(nextStamp: Timestamp | null): Promise<void> {
+    await commitTypedLoadRef.current?.();
+    editStage((stage) => ({ ...stage, stamps: { ...stage.stamps, [stampKey]: nextStamp } }));
+  }
+
   return (
     <StampButton
       name={STAMP_NAMES[stampKey]}
       stamp={stamp}
       timeZone={timeZone}
       className="mb-1"
-      onChange={(nextStamp) =>
-        editStage((stage) => ({ ...stage, stamps: { ...stage.stamps, [stampKey]: nextStamp } }))
-      }
+      onChange={setStamp}
     />
   );
 }
@@ -47,8 +53,7 @@ function ConflictMessage({
   return message === null ? null : <InlineMessage message={message} />;
 }
 
-function MeasuredMpap(): ReactElement {
-  const hasValue = useStage((stage) => stage.mpapMeasured !== null);
+function MeasuredMpap({ hasValue }: { hasValue: boolean }): ReactElement {
   const [isRevealed, setIsRevealed] = useState(hasValue);
   return isRevealed ? (
     <StageField inputKey="mpapMeasured" />
@@ -77,13 +82,14 @@ function VWaveFields(): ReactElement {
 
 export function PressuresSection(): ReactElement {
   const editStage = useEditStage();
+  const hasMeasuredMpap = useStage((stage) => stage.mpapMeasured !== null);
   const hasLargeVWaves = useStage((stage) => stage.largeVWaves);
   return (
     <StageSection
       title="Pressures"
       hint="mmHg"
       formatSummary={formatPressuresSummary}
-      readingKeys={READING_KEYS}
+      readingKeys={hasMeasuredMpap ? [...SECTION_KEYS, 'mpap'] : SECTION_KEYS}
     >
       <FieldRow>
         <StageField inputKey="rap" />
@@ -95,7 +101,7 @@ export function PressuresSection(): ReactElement {
         <PressureStamp stampKey="pas" />
       </FieldRow>
       <ConflictMessage getConflict={getPaConflict} />
-      <MeasuredMpap />
+      <MeasuredMpap hasValue={hasMeasuredMpap} />
       <FieldRow>
         <StageField inputKey="pcwp" disabledCause={hasLargeVWaves ? 'from V-waves' : undefined} />
         <PressureStamp stampKey="pcwp" />

@@ -1,18 +1,16 @@
 import { memo, type ReactElement } from 'react';
 
-import type { DerivedKey } from '@/domain/parameters';
+import type { ExplainedKey } from '@/features/formulas/stage-formulas';
 import { useShowFormula } from '@/features/formulas/use-show-formula';
 import { ValueTile } from '@/ui/value-tile';
 
 import { useReading, useStageUid } from './use-stage';
 
-export type TileKey = DerivedKey | 'pcwp';
-
 /** A derived value with its status. A tap shows its formula. */
 export const ReadingTile = memo(function ReadingTile({
   readingKey,
 }: {
-  readingKey: TileKey;
+  readingKey: ExplainedKey;
 }): ReactElement {
   const reading = useReading(readingKey);
   const stageUid = useStageUid();

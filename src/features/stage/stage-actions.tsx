@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
-import { removeStage } from '@/domain/patient';
+import { findAdjacentStage, removeStage } from '@/domain/patient';
 import { hasStageData, MAX_STAGE_LABEL_LENGTH } from '@/domain/stage';
 import { useAppState } from '@/state/hooks';
 import { TYPING_SAVE_DELAY_MS } from '@/state/session';
@@ -53,10 +53,10 @@ export function StageActions(): ReactElement {
   const sheets = useSheets();
   const stageUid = useStageUid();
   const [isRenaming, setIsRenaming] = useState(false);
-  const { label, hasData, isRemovable } = useStage((stage, patient) => ({
+  const { label, hasData, adjacentUid } = useStage((stage, patient) => ({
     label: stage.label,
     hasData: hasStageData(stage),
-    isRemovable: patient.stages.length > 1,
+    adjacentUid: findAdjacentStage(patient, stage)?.uid,
   }));
 
   async function confirmRemoval(): Promise<void> {
@@ -68,7 +68,9 @@ export function StageActions(): ReactElement {
       confirmLabel: 'Remove',
       isDestructive: true,
     });
-    if (isConfirmed) session.editPatient((patient) => removeStage(patient, stageUid));
+    if (!isConfirmed || adjacentUid === undefined) return;
+    session.selectStage(adjacentUid);
+    session.editPatient((patient) => removeStage(patient, stageUid));
   }
 
   if (isRenaming)
@@ -76,7 +78,9 @@ export function StageActions(): ReactElement {
   return (
     <View className="-my-1.5 flex-row justify-center gap-8">
       <TextLink label="Rename stage" color="textMuted" onPress={() => setIsRenaming(true)} />
-      {isRemovable && <TextLink label="Remove stage" color="textMuted" onPress={confirmRemoval} />}
+      {adjacentUid !== undefined && (
+        <TextLink label="Remove stage" color="textMuted" onPress={confirmRemoval} />
+      )}
     </View>
   );
 }

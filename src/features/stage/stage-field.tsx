@@ -3,10 +3,10 @@ import { memo, type ReactElement, useState } from 'react';
 import { validateNumberInput } from '@/domain/number-input';
 import {
   getReadingKey,
-  INPUT_KEYS,
   INPUT_PARAMETERS,
   type InputKey,
   type Parameter,
+  VITAL_KEYS,
 } from '@/domain/parameters';
 import { getReading } from '@/domain/readings';
 import { getStageInput, setStageInput } from '@/domain/stage';
@@ -17,7 +17,17 @@ import { useEditStage, useStage } from './use-stage';
 
 /** The inputs in the order of the screen, for Previous and Next. */
 const FIELD_ORDER: InputKey[] = [
-  ...INPUT_KEYS.slice(0, INPUT_KEYS.indexOf('hb') + 1),
+  'wattLoad',
+  ...VITAL_KEYS,
+  'rap',
+  'spap',
+  'dpap',
+  'mpapMeasured',
+  'pcwp',
+  'vHigh',
+  'vLow',
+  'coThermo',
+  'hb',
   'hrFick',
   'saO2',
   'svO2',

@@ -97,6 +97,12 @@ describe('a collapsed section', () => {
     expect(screen.getByText('172/88 · HR 108 · 95 %')).toBeVisible();
   });
 
+  it('shows a measured mPAP', async () => {
+    await renderStage('legsUp', { spap: 54, dpap: 19, mpapMeasured: 32 });
+    await tap('Pressures');
+    expect(screen.getByText('PA 54/19 · mPAP 32')).toBeVisible();
+  });
+
   it('shows a flag inside it', async () => {
     await renderStage('rest', { rap: 18 });
     await tap('Pressures');

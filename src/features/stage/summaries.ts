@@ -39,6 +39,7 @@ export function formatPressuresSummary(stage: Stage, patient: Patient): string {
   return joinParts([
     formatLabelledValue(patient, stage, 'rap'),
     paText && `PA\u00a0${paText}`,
+    stage.mpapMeasured === null ? null : formatLabelledValue(patient, stage, 'mpap'),
     formatLabelledValue(patient, stage, 'pcwp'),
   ]);
 }

@@ -1,10 +1,10 @@
 import { createContext, useContext } from 'react';
 
 import type { ReadingKey } from '@/domain/parameters';
+import { findStage } from '@/domain/patient';
 import { getReading, type Reading } from '@/domain/readings';
 import type { Patient, Stage } from '@/domain/types';
-import { findSessionStage, useAppState, useSession, useSyncedTime } from '@/state/hooks';
-import type { SessionState } from '@/state/session';
+import { useAppState, useOpenPatient, useSyncedTime } from '@/state/hooks';
 
 /** The uid of the stage that the Calculator shows. */
 export const StageUidContext = createContext('');
@@ -13,24 +13,24 @@ export function useStageUid(): string {
   return useContext(StageUidContext);
 }
 
-function requireStage(state: SessionState, stageUid: string): [Stage, Patient] {
-  const stage = findSessionStage(state, stageUid);
-  if (!state.patient || !stage) throw new Error(`The open patient has no stageUid ${stageUid}`);
-  return [stage, state.patient];
+function requireStage(patient: Patient | null, stageUid: string): [Stage, Patient] {
+  const stage = patient && findStage(patient, stageUid);
+  if (!patient || !stage) throw new Error(`The open patient has no stageUid ${stageUid}`);
+  return [stage, patient];
 }
 
 /** Selects from the shown stage. The component re-renders only when the selection changes. */
 export function useStage<Value>(select: (stage: Stage, patient: Patient) => Value): Value {
   const stageUid = useStageUid();
-  return useSession((state) => select(...requireStage(state, stageUid)));
+  return useOpenPatient((patient) => select(...requireStage(patient, stageUid)));
 }
 
-/** Selects from the shown stage and the synced time, on each tick and each edit. */
+/** Selects from the shown stage and the synced time, on each tick and each timer event. */
 export function useStageTime<Value>(select: (stage: Stage, nowMs: number) => Value): Value {
   const { session } = useAppState();
   const stageUid = useStageUid();
   return useSyncedTime((nowMs) => {
-    const [stage] = requireStage(session.store.getState(), stageUid);
+    const [stage] = requireStage(session.store.getState().patient, stageUid);
     return select(stage, nowMs);
   });
 }

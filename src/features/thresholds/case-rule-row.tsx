@@ -7,18 +7,13 @@ import { STATUS_STYLES } from '@/ui/status-style';
 import { Text } from '@/ui/text';
 
 /** One rule with the case's value, and its status or the cause of having none. */
-export function CaseRuleRow({ title, reading }: ThresholdSummaryRow): ReactElement {
+export function CaseRuleRow({ stageTitle, reading }: ThresholdSummaryRow): ReactElement {
   const note = reading.missingCause ?? reading.sourceNote;
   return (
     <View accessible className="flex-row items-center gap-3 py-2">
       <View className="flex-1 gap-0.5">
-        <Text variant="bodyStrong">{title}</Text>
-        <StatusLabel evaluation={reading} />
-        {reading.status === 'notEvaluated' && (
-          <Text variant="label" color="textMuted">
-            Not evaluated, limit {reading.limitText}
-          </Text>
-        )}
+        <Text variant="bodyStrong">{`${stageTitle} ${reading.label}`}</Text>
+        <StatusLabel evaluation={reading} isDetailed />
         {note !== null && (
           <Text variant="caption" color="textMuted">
             {note}

@@ -11,7 +11,12 @@ interface PillGroupProps extends PropsWithChildren {
 export function PillGroup({ label, role, children }: PillGroupProps): ReactElement {
   return (
     <FieldFrame label={label}>
-      <View role={role} aria-label={label} className="flex-row flex-wrap gap-1.5">
+      <View
+        collapsable={false}
+        role={role}
+        aria-label={label}
+        className="flex-row flex-wrap gap-1.5"
+      >
         {children}
       </View>
     </FieldFrame>

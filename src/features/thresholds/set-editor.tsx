@@ -55,7 +55,7 @@ export function SetEditor({ originalSet, isNew }: SetEditorProps): ReactElement 
     setDraft((current) => ({ ...current, ...changes }));
   }
 
-  async function save(): Promise<boolean> {
+  async function saveEdits(): Promise<boolean> {
     if (result.kind !== 'valid') {
       setExpandedUid(
         result.kind === 'invalidRule' ? (draft.rules[result.ruleIndex]?.uid ?? null) : null,
@@ -69,7 +69,7 @@ export function SetEditor({ originalSet, isNew }: SetEditorProps): ReactElement 
   }
 
   const hasUnsavedEdits = JSON.stringify(draft) !== JSON.stringify(initialDraft);
-  const leaveWithoutQuestion = useLeaveGuard({ hasUnsavedEdits, save });
+  const leaveWithoutQuestion = useLeaveGuard({ hasUnsavedEdits, saveEdits });
 
   async function runAndLeave(action: () => Promise<boolean>): Promise<void> {
     if (await runTask(action)) leaveWithoutQuestion(navigateBack);
@@ -87,7 +87,7 @@ export function SetEditor({ originalSet, isNew }: SetEditorProps): ReactElement 
   const footer = (
     <View className="gap-2">
       {refusal !== null && <InlineMessage message={refusal} />}
-      <Button label="Save set" onPress={() => runAndLeave(save)} />
+      <Button label="Save set" onPress={() => runAndLeave(saveEdits)} />
     </View>
   );
   return (

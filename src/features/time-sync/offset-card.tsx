@@ -45,6 +45,7 @@ export function OffsetCard({
         <SegmentedControl
           accessibilityLabel="Sign of the offset"
           options={SIGN_OPTIONS}
+          className="w-24"
           value={draft.sign}
           isDisabled={isLocked}
           onChange={(sign) => onChange({ ...draft, sign })}

@@ -75,7 +75,7 @@ export function ReferenceCard({ isLocked, onApply }: ReferenceCardProps): ReactE
           label="Set"
           size={isNarrow ? 'small' : 'medium'}
           className={isNarrow ? 'h-field min-w-target' : 'h-field min-w-16'}
-          isDisabled={isLocked}
+          isDisabled={isLocked || texts === EMPTY_TEXTS}
           onPress={handleSet}
         />
       </FieldRow>

@@ -7,7 +7,7 @@ import { getStageTitle } from '@/domain/stage';
 import { MINUTE_MS } from '@/domain/time';
 import { AppScreen } from '@/features/shell/app-screen';
 import { useLeaveGuard } from '@/features/shell/use-leave-guard';
-import { useActiveTimerUids, useShowTimer } from '@/features/timer/timer-chip';
+import { useActiveTimerUids, useShowTimer } from '@/features/timer/use-active-timers';
 import { findSessionStage, useAppState, usePreferences, useSession } from '@/state/hooks';
 import { Banner } from '@/ui/banner';
 import { Text } from '@/ui/text';
@@ -54,7 +54,7 @@ export function TimeSyncScreen(): ReactElement {
 
   useLeaveGuard({
     hasUnsavedEdits: isPending,
-    save: async () => draftMs !== null && applyOffset(draftMs),
+    saveEdits: async () => draftMs !== null && applyOffset(draftMs),
   });
 
   return (

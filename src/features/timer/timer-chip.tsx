@@ -1,19 +1,18 @@
 import type { ReactElement } from 'react';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 
-import { getActiveTimerStages } from '@/domain/active-timers';
 import { getExerciseDisplay } from '@/domain/exercise-timer';
 import { getLegsUpSeconds } from '@/domain/legs-up-timer';
-import { findStage } from '@/domain/patient';
 import { formatWatts, STAGE_TYPE_LABELS } from '@/domain/stage';
 import { formatSeconds } from '@/domain/time';
 import type { Stage } from '@/domain/types';
-import { useShowCalculator } from '@/features/shell/navigation';
-import { getOpenPatient, useAppState, useSyncedTime } from '@/state/hooks';
+import { findSessionStage, useAppState, useSyncedTime } from '@/state/hooks';
 import { Icon } from '@/ui/icon';
 import { usePalette } from '@/ui/palette';
 import { Text } from '@/ui/text';
 import { Touchable } from '@/ui/touchable';
+
+import { useActiveTimerUids, useShowTimer } from './use-active-timers';
 
 const PHASE_STYLES = {
   countdown: { content: 'statusFlagged', background: 'statusFlaggedBackground' },
@@ -37,32 +36,12 @@ function getChipContent(stage: Stage, nowMs: number): ChipContent {
   return { text, phase: phase === 'countdown' ? phase : 'total' };
 }
 
-/** Returns the uids of the open patient's stages that have an active timer. */
-export function useActiveTimerUids(): string[] {
-  const appState = useAppState();
-  return useSyncedTime((nowMs) =>
-    getActiveTimerStages(getOpenPatient(appState)?.stages ?? [], nowMs).map(({ uid }) => uid),
-  );
-}
-
-/** Returns a function that brings the timer card of a stage into view, from any screen. */
-export function useShowTimer(): (stageUid: string) => void {
-  const { session } = useAppState();
-  const showCalculator = useShowCalculator();
-  return (stageUid) => {
-    Keyboard.dismiss();
-    session.selectStage(stageUid);
-    showCalculator();
-  };
-}
-
 export function TimerChip({ stageUid }: { stageUid: string }): ReactElement | null {
-  const appState = useAppState();
+  const { session } = useAppState();
   const palette = usePalette();
   const showTimer = useShowTimer();
   const chipContent = useSyncedTime((nowMs) => {
-    const patient = getOpenPatient(appState);
-    const stage = patient && findStage(patient, stageUid);
+    const stage = findSessionStage(session.store.getState(), stageUid);
     return stage ? getChipContent(stage, nowMs) : null;
   });
   if (chipContent === null) return null;

@@ -1,19 +1,9 @@
 import { useRef } from 'react';
 
-import type { Stage, Timer } from '@/domain/types';
+import type { StageTransition } from '@/domain/timer';
 import { useEditStage } from '@/features/stage/use-stage';
 import { useAppState } from '@/state/hooks';
-
-const DOUBLE_TAP_MS = 400;
-
-export type StageTransition = (stage: Stage, nowMs: number) => Stage;
-
-export function applyToTimer(transition: (timer: Timer, nowMs: number) => Timer): StageTransition {
-  return (stage, nowMs) => {
-    const timer = transition(stage.timer, nowMs);
-    return timer === stage.timer ? stage : { ...stage, timer };
-  };
-}
+import { DOUBLE_TAP_MS } from '@/ui/tokens';
 
 interface TimerActions {
   /** Applies `transition` to the shown stage at the synced time, and saves at once. */
