@@ -53,3 +53,10 @@ test('a double tap that opens a sheet does not dismiss it', async ({ page }) => 
   await tap(page, 'These values are for 25 W');
   await expect(getField(page, 'Watt load')).toHaveValue('25');
 });
+
+test('the stage name field opens above the keyboard bar', async ({ page }) => {
+  await openStage(page, buildPatient(), 'Rest');
+  await tap(page, 'Rename stage');
+  await expect(getControl(page, 'Done')).toBeVisible();
+  await expect(getField(page, 'Stage name')).toBeInViewport({ ratio: 1 });
+});

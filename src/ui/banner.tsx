@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import { TextLink } from './text-link';
+import { useIsNarrow } from './use-is-narrow';
 
 const TONES = {
   info: { className: 'bg-primaryBackground', color: 'textMuted', accent: 'primary', icon: 'info' },
@@ -25,6 +26,10 @@ interface BannerProps {
 
 export function Banner({ message, title, tone = 'info', icon, action }: BannerProps): ReactElement {
   const { className, color, accent, icon: toneIcon } = TONES[tone];
+  const isNarrow = useIsNarrow();
+  const actionLink = action && (
+    <TextLink {...action} color={accent} className={isNarrow ? '-mb-3 -mt-1.5' : 'items-end'} />
+  );
   return (
     <View
       collapsable={false}
@@ -43,13 +48,10 @@ export function Banner({ message, title, tone = 'info', icon, action }: BannerPr
           <Text variant="meta" color={color}>
             {message}
           </Text>
+          {isNarrow && actionLink}
         </View>
       </View>
-      {action && (
-        <View className="max-w-[40%]">
-          <TextLink {...action} color={accent} className="items-end" />
-        </View>
-      )}
+      {!isNarrow && actionLink && <View className="max-w-[40%]">{actionLink}</View>}
     </View>
   );
 }

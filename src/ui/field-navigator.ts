@@ -36,7 +36,7 @@ export function createFieldNavigator(): FieldNavigator {
     const orderedFields = [...fields].sort((first, second) => first.order - second.order);
     const index = orderedFields.findIndex((field) => field === focusedField);
     store.setState({
-      focusedField: orderedFields[index] ?? null,
+      focusedField,
       previousField: orderedFields[index - 1] ?? null,
       nextField: orderedFields[index + 1] ?? null,
     });
@@ -47,13 +47,20 @@ export function createFieldNavigator(): FieldNavigator {
     if (focusedField !== null) setFocusedField(focusedField);
   }
 
+  function handleBlur(field: FieldHandle): void {
+    if (store.getState().focusedField === field) setFocusedField(null);
+  }
+
   return {
     store,
     registerField(field) {
       fields.add(field);
       updateAdjacentFields();
+      // A field with `autoFocus` can have the focus before it is registered.
+      if (store.getState().focusedField === field) field.reveal();
       return () => {
         fields.delete(field);
+        handleBlur(field);
         updateAdjacentFields();
       };
     },
@@ -61,9 +68,7 @@ export function createFieldNavigator(): FieldNavigator {
       setFocusedField(field);
       field.reveal();
     },
-    handleBlur(field) {
-      if (store.getState().focusedField === field) setFocusedField(null);
-    },
+    handleBlur,
   };
 }
 

@@ -23,5 +23,9 @@ export function StatusLabel({
   const message =
     formatEvaluation(evaluation) ?? (isDetailed ? formatUnevaluatedLimit(evaluation) : null);
   const { label, icon } = STATUS_STYLES[evaluation.status];
-  return message === null ? null : <InlineMessage message={message} color={label} icon={icon} />;
+  if (message === null) return null;
+  // A no-break space keeps a bound beside its sign where the line wraps.
+  return (
+    <InlineMessage message={message.replace(/([≤≥]) /g, '$1\u00a0')} color={label} icon={icon} />
+  );
 }

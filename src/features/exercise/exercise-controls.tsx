@@ -8,6 +8,7 @@ import { useStage } from '@/features/stage/use-stage';
 import { FinishedLabel } from '@/features/timer/finished-label';
 import { useTimerActions } from '@/features/timer/use-timer-actions';
 import { Button } from '@/ui/button';
+import { useIsNarrow } from '@/ui/use-is-narrow';
 
 const UNDO_WINDOW_MS = 8 * SECOND_MS;
 
@@ -23,6 +24,7 @@ const MAIN_ACTIONS = {
  */
 export function ExerciseControls({ commitLoad }: { commitLoad(): void }): ReactElement {
   const { runTransition, runMainTransition } = useTimerActions();
+  const isNarrow = useIsNarrow();
   const timerState = useStage((stage) => stage.timer.state);
   const [isUndoOffered, setIsUndoOffered] = useState(false);
   const isStopped = timerState === 'stopped';
@@ -60,7 +62,7 @@ export function ExerciseControls({ commitLoad }: { commitLoad(): void }): ReactE
         ) : (
           <Button
             label="Stop"
-            icon="stop"
+            icon={isNarrow ? undefined : 'stop'}
             variant="heroSecondary"
             isDisabled={timerState === 'idle'}
             onPress={() => {

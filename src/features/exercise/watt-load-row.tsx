@@ -15,9 +15,12 @@ import { Text } from '@/ui/text';
 import { MAX_FONT_SCALE, radii, textStyles } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
 import { useFieldFocus } from '@/ui/use-field-focus';
-import { useIsNarrow } from '@/ui/use-is-narrow';
+import { useFontScale, useIsNarrow } from '@/ui/use-is-narrow';
 
 import { LOAD_RANGE, type LoadEditor } from './use-load-editor';
+
+/** With enlarged text on a small phone, the step buttons wrap below the field. */
+const MIN_FIELD_WIDTH = 100;
 
 const LOAD_STEPS = [
   { deltaWatts: -5, label: '−5' },
@@ -42,6 +45,7 @@ function LoadField({
   isRefused: boolean;
 }): ReactElement {
   const palette = usePalette();
+  const fontScale = useFontScale();
   const question = useLoadQuestion();
   const { isFocused, containerRef, inputProps } = useFieldFocus({
     order: getFieldOrder('wattLoad'),
@@ -67,7 +71,12 @@ function LoadField({
   } as const;
 
   return (
-    <View ref={containerRef} collapsable={false} className="flex-1">
+    <View
+      ref={containerRef}
+      collapsable={false}
+      className="flex-1"
+      style={{ minWidth: MIN_FIELD_WIDTH * fontScale }}
+    >
       <View className="pointer-events-none px-3 pb-1 pt-1.5">
         <Text aria-live="polite" variant="label" color={accentColor} numberOfLines={1}>
           {question ?? 'WATT LOAD'}
@@ -107,20 +116,22 @@ export function WattLoadRow({ editor }: { editor: LoadEditor }): ReactElement {
     storedLoad === null ? '' : `. The load is still ${formatWatts(storedLoad)}.`;
   return (
     <View className="gap-1.5">
-      <View className="flex-row items-center gap-1.5">
+      <View className="flex-row flex-wrap items-center gap-1.5">
         <LoadField editor={editor} isRefused={errorMessage !== null} />
-        {LOAD_STEPS.map(({ deltaWatts, label }) => (
-          <Touchable
-            key={label}
-            accessibilityLabel={`${label} ${LOAD_RANGE.unit}`}
-            onPress={() => editor.stepLoad(deltaWatts)}
-            className={`h-12 items-center justify-center rounded-full bg-heroControl px-1 ${stepWidthClass}`}
-          >
-            <Text variant="heading" color="onHero">
-              {label}
-            </Text>
-          </Touchable>
-        ))}
+        <View className="flex-row gap-1">
+          {LOAD_STEPS.map(({ deltaWatts, label }) => (
+            <Touchable
+              key={label}
+              accessibilityLabel={`${label} ${LOAD_RANGE.unit}`}
+              onPress={() => editor.stepLoad(deltaWatts)}
+              className={`h-12 items-center justify-center rounded-full bg-heroControl px-1 ${stepWidthClass}`}
+            >
+              <Text variant="heading" color="onHero">
+                {label}
+              </Text>
+            </Touchable>
+          ))}
+        </View>
       </View>
       {errorMessage !== null && (
         <InlineMessage message={errorMessage + storedLoadText} color="onHeroWarning" />

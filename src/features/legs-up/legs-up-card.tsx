@@ -51,6 +51,7 @@ export function LegsUpCard(): ReactElement {
   const isNarrow = useIsNarrow();
   const phase = useStageTime(({ timer }, nowMs) => getLegsUpPhase(timer, nowMs));
   const mainAction = phase === 'finished' ? null : MAIN_ACTIONS[phase];
+  const sizeProps = isNarrow ? ({ size: 'small', className: 'h-button' } as const) : {};
   return (
     <HeroCard>
       <View className={`flex-row items-center ${isNarrow ? 'gap-2' : 'gap-card'}`}>
@@ -61,6 +62,7 @@ export function LegsUpCard(): ReactElement {
               label={mainAction.label}
               icon={isNarrow ? undefined : mainAction.icon}
               variant="heroPrimary"
+              {...sizeProps}
               onPress={() => runMainTransition(applyToTimer(mainAction.transition))}
             />
           ) : (
@@ -69,6 +71,7 @@ export function LegsUpCard(): ReactElement {
           <Button
             label="Reset"
             variant="heroSecondary"
+            {...sizeProps}
             isDisabled={phase === 'idle'}
             onPress={() => runTransition(applyToTimer(() => IDLE_TIMER))}
           />

@@ -7,6 +7,7 @@ import { useAppState } from '@/state/hooks';
 import type { PatientListState } from '@/state/patient-list';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
+import { HeaderButton } from '@/ui/header-button';
 import { EmptyState } from '@/ui/empty-state';
 import { LoadingState } from '@/ui/loading-state';
 import { SearchField } from '@/ui/search-field';
@@ -47,9 +48,7 @@ export function LoadPatientScreen(): ReactElement {
   const { failure, dismissFailure, startImport, ...rowActions } = useFileActions();
   const hasRows = status === 'ready' && entries.length > 0;
 
-  const importButton = (
-    <Button label="Import" icon="import" variant="secondary" size="medium" onPress={startImport} />
-  );
+  const importButton = <HeaderButton label="Import" icon="import" onPress={startImport} />;
   const failureBanner = failure && (
     <Banner tone="warning" {...failure} action={{ label: 'Dismiss', onPress: dismissFailure }} />
   );

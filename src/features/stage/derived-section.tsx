@@ -26,12 +26,13 @@ const NARROW_ROWS: (readonly ExplainedKey[])[] = [
 
 export function DerivedSection(): ReactElement {
   const hasSlopes = useStage((stage) => stage.type === 'exercise');
-  const baseRows = useIsNarrow() ? NARROW_ROWS : WIDE_ROWS;
+  const isNarrow = useIsNarrow();
+  const baseRows = isNarrow ? NARROW_ROWS : WIDE_ROWS;
   const rows = hasSlopes ? [...baseRows, SLOPE_KEYS] : baseRows;
   return (
     <StageSection
       title="Derived"
-      hint="Tap a value for its formula"
+      hint={isNarrow ? 'Tap a value' : 'Tap a value for its formula'}
       formatSummary={formatDerivedSummary}
       readingKeys={rows.flat()}
     >

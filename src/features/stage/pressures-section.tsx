@@ -82,6 +82,7 @@ function VWaveFields(): ReactElement {
 
 export function PressuresSection(): ReactElement {
   const editStage = useEditStage();
+  const vWaveNote = useIsNarrow() ? 'V-waves' : 'from V-waves';
   const hasMeasuredMpap = useStage((stage) => stage.mpapMeasured !== null);
   const hasLargeVWaves = useStage((stage) => stage.largeVWaves);
   return (
@@ -103,7 +104,7 @@ export function PressuresSection(): ReactElement {
       <ConflictMessage getConflict={getPaConflict} />
       <MeasuredMpap hasValue={hasMeasuredMpap} />
       <FieldRow>
-        <StageField inputKey="pcwp" disabledCause={hasLargeVWaves ? 'from V-waves' : undefined} />
+        <StageField inputKey="pcwp" disabledCause={hasLargeVWaves ? vWaveNote : undefined} />
         <PressureStamp stampKey="pcwp" />
       </FieldRow>
       <SwitchRow

@@ -13,7 +13,6 @@ import { formatEvaluation } from '@/domain/threshold-rules';
 import type { Patient, Stage } from '@/domain/types';
 import { Badge } from '@/ui/badge';
 import { CollapsibleCard } from '@/ui/collapsible-card';
-import { Text } from '@/ui/text';
 
 import { useStage, useStageUid } from './use-stage';
 
@@ -22,12 +21,8 @@ export const CollapsedSectionsContext = createContext(new Set<string>());
 
 type FormatSummary = (stage: Stage, patient: Patient) => string;
 
-function SectionSummary({ formatSummary }: { formatSummary: FormatSummary }): ReactElement {
-  return (
-    <Text variant="meta" color="textMuted" className="text-right">
-      {useStage(formatSummary) || 'No values'}
-    </Text>
-  );
+function SectionSummary({ formatSummary }: { formatSummary: FormatSummary }): string {
+  return useStage(formatSummary) || 'No values';
 }
 
 function SectionFlags({

@@ -17,6 +17,7 @@ import { useLeaveGuard } from '@/features/shell/use-leave-guard';
 import { useSingleFlight } from '@/features/shell/use-single-flight';
 import { useAppState, usePreferences } from '@/state/hooks';
 import { Button } from '@/ui/button';
+import { HeaderButton } from '@/ui/header-button';
 import { InlineMessage } from '@/ui/inline-message';
 import { useSheets } from '@/ui/sheets';
 
@@ -76,11 +77,9 @@ export function SetEditor({ originalSet, isNew }: SetEditorProps): ReactElement 
   }
 
   const duplicateButton = !isNew && (
-    <Button
+    <HeaderButton
       label="Duplicate"
       icon="copy"
-      variant="secondary"
-      size="medium"
       onPress={() => router.replace({ pathname: '/threshold-set', params: { copyOf: draft.id } })}
     />
   );

@@ -6,7 +6,7 @@ import { AppScreen } from '@/features/shell/app-screen';
 import { useAppState, usePreferences, useSession } from '@/state/hooks';
 import { getActiveThresholdSet } from '@/state/preferences';
 import { Banner } from '@/ui/banner';
-import { Button } from '@/ui/button';
+import { HeaderButton } from '@/ui/header-button';
 import { useSheets } from '@/ui/sheets';
 import { Text } from '@/ui/text';
 
@@ -26,13 +26,7 @@ export function ThresholdsScreen(): ReactElement {
   }
 
   const newSetButton = (
-    <Button
-      label="New set"
-      icon="plus"
-      variant="secondary"
-      size="medium"
-      onPress={() => router.navigate('/threshold-set')}
-    />
+    <HeaderButton label="New set" icon="plus" onPress={() => router.navigate('/threshold-set')} />
   );
   return (
     <AppScreen title="Thresholds" headerAction={newSetButton}>
