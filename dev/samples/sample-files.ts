@@ -10,7 +10,7 @@ export interface SampleFile {
   modifiedAtMs: number;
 }
 
-export function createSampleFile(patient: Patient): SampleFile {
+function createSampleFile(patient: Patient): SampleFile {
   return {
     fileName: `${patient.id}.json`,
     text: serializePatientRecord(patient),

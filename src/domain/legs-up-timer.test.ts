@@ -41,8 +41,11 @@ it('resumes from the remaining time', () => {
   expect(getDisplayAfter(timer, 910_000)).toEqual(['running', 230]);
 });
 
-it('ignores Pause while paused, and Resume while running', () => {
+it('ignores Pause while paused', () => {
   expect(pauseLegsUp(PAUSED_TIMER, START_MS + 61_000)).toBe(PAUSED_TIMER);
+});
+
+it('ignores Resume while running', () => {
   expect(resumeLegsUp(RUNNING_TIMER, START_MS + 61_000)).toBe(RUNNING_TIMER);
 });
 

@@ -6,17 +6,30 @@ import { INPUT_PARAMETERS, READING_KEYS } from './parameters';
 import { getReading } from './readings';
 import { calculateStageResults } from './stage-results';
 
-it('never shows NaN, Infinity or "-0", and gives a cause for each absent value', () => {
+function getAllReadings(patient) {
+  return patient.stages.flatMap((stage) =>
+    READING_KEYS.map((key) => getReading(patient, stage, key)),
+  );
+}
+
+it('never shows NaN, Infinity or "-0"', () => {
   const property = fc.property(patientArbitrary, (patient) => {
-    const readings = patient.stages.flatMap((stage) =>
-      READING_KEYS.map((key) => getReading(patient, stage, key)),
-    );
-    const invalidReadings = readings.filter(({ value, text, missingCause }) =>
-      value === null
-        ? text !== '—' || !missingCause || missingCause.trim() === 'Needs'
-        : Object.is(value, -0) || !/^−?\d+(\.\d\d?)?$/.test(text) || /^−0(\.0+)?$/.test(text),
+    const invalidReadings = getAllReadings(patient).filter(
+      ({ value, text }) =>
+        Object.is(value, -0) || !/^(—|−?\d+(\.\d\d?)?)$/.test(text) || /^−0(\.0+)?$/.test(text),
     );
     expect(invalidReadings).toEqual([]);
+  });
+  fc.assert(property, { seed: 1, numRuns: 500 });
+});
+
+it('gives a cause for each absent value', () => {
+  const property = fc.property(patientArbitrary, (patient) => {
+    const unexplainedReadings = getAllReadings(patient).filter(
+      ({ value, missingCause }) =>
+        value === null && (!missingCause || missingCause.trim() === 'Needs'),
+    );
+    expect(unexplainedReadings).toEqual([]);
   });
   fc.assert(property, { seed: 1, numRuns: 500 });
 });

@@ -48,7 +48,7 @@ function assembleStage([{ inputs, isRestingVo2Allowed }, fields]) {
   return { ...stage, fick: { ...stage.fick, isRestingVo2Allowed } };
 }
 
-export const stageArbitrary = fc.constantFrom(...STAGE_TYPES).chain((type) =>
+const stageArbitrary = fc.constantFrom(...STAGE_TYPES).chain((type) =>
   fc
     .tuple(
       createRecordArbitrary({ inputs: inputsArbitrary, isRestingVo2Allowed: fc.boolean() }),

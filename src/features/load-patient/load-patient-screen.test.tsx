@@ -137,7 +137,7 @@ describe('tapping a row', () => {
 });
 
 describe('the row menu', () => {
-  it('opens on a long press, and shares the file', async () => {
+  it('shares the file from the menu of a long press', async () => {
     const services = await renderList();
     await act(async () => fireGestureHandler(getByGestureTestId('long-press-T0.json')));
     await tap('Share JSON');

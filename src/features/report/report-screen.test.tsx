@@ -86,13 +86,19 @@ describe('Print', () => {
     expect(screen.queryByText(ERROR_PATTERN)).toBeNull();
   });
 
-  it('makes one job of a double tap, and leaves Share PDF usable while it hangs', async () => {
-    const { printing, sharing } = await openReport();
+  it('makes one job of a double tap', async () => {
+    const { printing } = await openReport();
     printing.printHtml.mockReturnValue(PENDING_PROMISE);
     await tap('Print');
     await tap('Print');
-    await tap('Share PDF');
     expect(printing.printHtml).toHaveBeenCalledTimes(1);
+  });
+
+  it('leaves Share PDF usable while it hangs', async () => {
+    const { printing, sharing } = await openReport();
+    printing.printHtml.mockReturnValue(PENDING_PROMISE);
+    await tap('Print');
+    await tap('Share PDF');
     expect(sharing.shareFile).toHaveBeenCalledTimes(1);
   });
 });

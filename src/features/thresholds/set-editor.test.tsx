@@ -108,11 +108,17 @@ it('restores an edited preinstalled set, which cannot be deleted', async () => {
   expect(readStoredSets(services)).toEqual(DEFAULT_THRESHOLD_SETS);
 });
 
-it('duplicates a set, and deletes the copy', async () => {
+it('duplicates a set', async () => {
   const services = await openEditor();
   await tap('Duplicate');
   await tap('Save set');
   expect(readStoredSets(services).at(-1).rules).toEqual(DEFAULT_THRESHOLD_SET.rules);
+});
+
+it('deletes a set of the user’s own', async () => {
+  const services = await openEditor();
+  await tap('Duplicate');
+  await tap('Save set');
   await tap('Edit RESPONDER-HF copy');
   await tap('Delete set');
   await tap('Delete');

@@ -103,7 +103,7 @@ describe('Set from reference', () => {
 });
 
 describe('with a timer', () => {
-  it('locks the offset, and leads to the stage', async () => {
+  it('locks the offset', async () => {
     await openTimeSync({
       patient: buildTimedPatient('exercise', 0),
       settings: { clockOffsetMs: 1000 },
@@ -111,16 +111,24 @@ describe('with a timer', () => {
     expect(screen.getByRole('button', { name: 'Set' })).toBeDisabled();
     expect(screen.getByRole('button', { name: 'Reset to zero' })).toBeDisabled();
     expect(screen.getByLabelText('Offset minutes')).toBeDisabled();
+  });
+
+  it('leads to the stage of the timer', async () => {
+    await openTimeSync({ patient: buildTimedPatient('exercise', 0) });
     await tap('Go to timer');
     expect(screen.getByRole('tab', { name: /^Exercise/ })).toBeSelected();
   });
 
-  it('unlocks when Legs Up reaches zero, and does not restart it with a negative offset', async () => {
-    const services = await openTimeSync({ patient: buildTimedPatient('legsUp', 299_000) });
+  it('unlocks when Legs Up reaches zero', async () => {
+    await openTimeSync({ patient: buildTimedPatient('legsUp', 299_000) });
     expect(screen.getByText('Locked while a timer runs')).toBeVisible();
     await advanceTime(1000);
-    await applyMinusThirtySeconds();
     expect(screen.queryByText('Locked while a timer runs')).toBeNull();
+  });
+
+  it('does not restart a finished Legs Up timer with a negative offset', async () => {
+    const services = await openTimeSync({ patient: buildTimedPatient('legsUp', 300_000) });
+    await applyMinusThirtySeconds();
     expect(readStoredPatient(services).stages[1].timer.state).toBe('stopped');
   });
 
