@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useDeferredValue } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
@@ -28,8 +28,11 @@ export function showToast(message: string): void {
 }
 
 /** Toasts appear above the footer, and let touches through. */
-export function ToastHost(): ReactElement {
+export function ToastHost(): ReactElement | null {
   const insets = useSafeAreaInsets();
+  // The library loads after the first screen, which needs no toast.
+  const isLoaded = useDeferredValue(true, false);
+  if (!isLoaded) return null;
   return (
     <View className="pointer-events-none absolute inset-0 overflow-hidden">
       <Toast

@@ -132,7 +132,7 @@ describe('with a timer', () => {
     expect(readStoredPatient(services).stages[1].timer.state).toBe('stopped');
   });
 
-  it('leaves an older case unchanged, without a question', async () => {
+  it('sets the offset without a question while an older case is open', async () => {
     const services = await openTimeSync({ patient: buildTimedPatient('legsUp', 400_000) });
     jest.setSystemTime(START_MS + 13 * 3_600_000);
     await applyMinusThirtySeconds();
