@@ -21,6 +21,8 @@ async function runSecondLoad(page, durationText) {
   await tap(page, '+20 W');
   await tap(page, 'Keep as Exercise 20 W');
   await tap(page, 'Up');
+  // Playwright scrolls while it waits for the sheet to close. The tab scrolls back to the top.
+  await tap(page, 'Exercise', 'tab');
   await page.clock.fastForward(durationText);
 }
 
